@@ -1,0 +1,13 @@
+packages:
+  - apps/*
+  - packages/*
+
+# Metro and React Native's autolinking expect one flat node_modules.
+nodeLinker: hoisted
+verifyDepsBeforeRun: install
+updateNotifier: false
+
+# These ship their binaries as optional dependencies, so their install scripts add nothing.
+ignoredBuiltDependencies:
+  - esbuild
+  - sharp
