@@ -1,0 +1,2 @@
+export { buildCatalogue, type BuildOptions } from './build';
+export { picturesFor } from './pictures';
