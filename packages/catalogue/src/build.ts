@@ -2,7 +2,7 @@ import type { Activity, AreaGuide, Catalogue } from '@planner/shared';
 import { catalogueFolder } from './folder';
 import { loadSource, loadWholeSource, valuesOf } from './load';
 import { hasPicture, picturesFor } from './pictures';
-import { guideId, type WrittenActivity, type WrittenGuide } from './schema';
+import type { Signable } from './schema';
 import { creditFrom, hashOf, standingSignOffs } from './sign-offs';
 
 export interface BuildOptions {
@@ -15,8 +15,8 @@ export interface BuildOptions {
 export function buildCatalogue({ skipInvalid = false, folder }: BuildOptions = {}): Catalogue {
   const source = (skipInvalid ? loadSource : loadWholeSource)(catalogueFolder(folder));
   const standing = standingSignOffs(valuesOf(source.signOffs));
-  const credited = (id: string, entry: WrittenActivity | WrittenGuide) => {
-    const credit = creditFrom(standing(id, entry));
+  const credited = (entry: Signable) => {
+    const credit = creditFrom(standing(entry));
     return credit && { credit };
   };
 
@@ -27,14 +27,14 @@ export function buildCatalogue({ skipInvalid = false, folder }: BuildOptions = {
         ({
           ...activity,
           source: 'catalogue',
-          ...credited(activity.id, activity),
+          ...credited(activity),
         }) satisfies Activity,
     );
   const offeredIds = new Set(activities.filter(({ withdrawn }) => !withdrawn).map(({ id }) => id));
   const guides = valuesOf(source.guides).map((guide): AreaGuide => ({
     ...guide,
     activityIds: guide.activityIds.filter((id) => offeredIds.has(id)),
-    ...credited(guideId(guide), guide),
+    ...credited(guide),
   }));
 
   const content = {

@@ -3,7 +3,7 @@ import { activityFile } from './folder';
 import { offered, valuesOf, type Filed, type Source } from './load';
 import { hasPicture } from './pictures';
 import { consistencyProblems } from './rules/consistency';
-import { coverageFindings } from './rules/coverage';
+import { coverageFindings, newShortfalls } from './rules/coverage';
 import { guideFindings, missingGuides } from './rules/guides';
 import { safetyProblems } from './rules/safety';
 import { repeatedIds, samenessFindings } from './rules/sameness';
@@ -24,6 +24,10 @@ function* activityProblems({ file, value }: Filed<WrittenActivity>): Generator<P
   yield* safetyProblems(value);
 }
 
+/** Coverage that only withdrawals have taken away. It is reported, but never fails a release. */
+export const withdrawalGaps = (source: Source) =>
+  newShortfalls(valuesOf(source.activities), valuesOf(offered(source)));
+
 /** `release` adds the rules that only a finished catalogue can meet. */
 export function checkSource(source: Source, { release = false } = {}): Finding[] {
   return [
@@ -38,6 +42,8 @@ export function checkSource(source: Source, { release = false } = {}): Finding[]
     ...repeatedIds(source.activities),
     ...samenessFindings(offered(source)),
     ...guideFindings(source),
-    ...(release ? [...coverageFindings(valuesOf(offered(source))), ...missingGuides(source)] : []),
+    ...(release
+      ? [...coverageFindings(valuesOf(source.activities)), ...missingGuides(source)]
+      : []),
   ];
 }

@@ -1,19 +1,23 @@
 import { Command } from 'commander';
+import { addEducatorCommands } from './commands/educator';
 import { addReviewCommands } from './commands/review';
 import { CatalogueError } from './finding';
-import { catalogueFolder } from './folder';
+import { catalogueFolder, typedPath } from './folder';
 
 const program = new Command('pnpm catalogue')
   .description('Check, review and sign off the activity catalogue.')
-  .option('--dir <folder>', 'work on another catalogue folder (or set CATALOGUE_DIR)');
+  .option('--dir <folder>', 'work on another catalogue folder (or set CATALOGUE_DIR)', typedPath);
 const folder = () => catalogueFolder(program.opts<{ dir?: string }>().dir);
 
 addReviewCommands(program, folder);
+addEducatorCommands(program, folder);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof CatalogueError)) throw error;
+  // A missing file or a full disk is no more a bug than bad input is.
+  const isFileError = error instanceof Error && 'syscall' in error;
+  if (!(error instanceof CatalogueError || isFileError)) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

@@ -15,3 +15,6 @@ export const activityFile = ({ minAgeMonths, interestTags }: WrittenActivity) =>
   `activities/${bandOf(minAgeMonths)}/${interestTags[0]}.yaml`;
 
 export const guideFile = ({ band }: Pick<WrittenGuide, 'band'>) => `guides/${band}.yaml`;
+
+/** pnpm runs a script from the workspace's root, and passes on where the person really was. */
+export const typedPath = (path: string) => resolve(process.env.INIT_CWD ?? '.', path);

@@ -14,6 +14,7 @@ import {
   type WrittenActivity,
   type WrittenGuide,
 } from './schema';
+import { refuseIfHalfWritten } from './write-files';
 
 export interface Filed<T> {
   /** Relative to the catalogue folder, with forward slashes. */
@@ -28,6 +29,8 @@ export interface Source {
   characteristics: Filed<CharacteristicGuide>[];
   signOffs: Filed<SignOff>[];
   unreadable: Finding[];
+  /** Each file as it was read. */
+  texts: ReadonlyMap<string, string>;
 }
 
 export function schemaProblems(error: z.ZodError): Problem[] {
@@ -50,8 +53,8 @@ function subjectOf(entry: unknown, place: number): string {
   return isScalar(name) ? String(name.value) : `entry ${place + 1}`;
 }
 
-function readList<T>(folder: string, file: string, schema: z.ZodType<T>, unreadable: Finding[]) {
-  const document = parseDocument(readFileSync(join(folder, file), 'utf8'));
+function readList<T>(file: string, text: string, schema: z.ZodType<T>, unreadable: Finding[]) {
+  const document = parseDocument(text);
   const entries = isSeq(document.contents) ? document.contents.items : [];
   // The parser's later errors are mostly echoes of its first.
   const [error] = [...document.errors, ...document.warnings];
@@ -93,11 +96,17 @@ export function loadSource(folder: string): Source {
   if (!existsSync(join(folder, 'activities'))) {
     throw new CatalogueError(`${folder} is not a catalogue: it has no activities folder.`);
   }
+  refuseIfHalfWritten(folder);
   const unreadable: Finding[] = [];
+  const texts = new Map<string, string>();
   const read = <T>(files: string[], schema: z.ZodType<T>) =>
     files
       .filter((file) => existsSync(join(folder, file)))
-      .flatMap((file) => readList(folder, file, schema, unreadable));
+      .flatMap((file) => {
+        const text = readFileSync(join(folder, file), 'utf8');
+        texts.set(file, text);
+        return readList(file, text, schema, unreadable);
+      });
   const guideFiles = yamlFilesIn(folder, 'guides').filter((file) => file !== CHARACTERISTICS_FILE);
   return {
     activities: read(yamlFilesIn(folder, 'activities'), activitySchema),
@@ -105,6 +114,7 @@ export function loadSource(folder: string): Source {
     characteristics: read([CHARACTERISTICS_FILE], characteristicSchema),
     signOffs: read([SIGN_OFFS_FILE], signOffSchema),
     unreadable,
+    texts,
   };
 }
 

@@ -114,6 +114,12 @@ export type WrittenGuide = z.infer<typeof guideSchema>;
 
 export const guideId = ({ band, area }: Pick<WrittenGuide, 'band' | 'area'>) => `${band}/${area}`;
 
+/** What an educator can sign. */
+export type Signable = WrittenActivity | WrittenGuide;
+
+export const isActivity = (entry: Signable) => 'steps' in entry;
+export const idOf = (entry: Signable) => (isActivity(entry) ? entry.id : guideId(entry));
+
 export const characteristicSchema = fields({
   characteristic: oneOf(CHARACTERISTICS),
   title: text(80),
@@ -125,10 +131,13 @@ export const characteristicSchema = fields({
 export const educatorSchema = fields({ name: text(100), qualification: text(150) });
 export type Educator = z.infer<typeof educatorSchema>;
 
+export const VERDICTS = ['approved', 'rewritten', 'withdrawn'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
 export const signOffSchema = educatorSchema.extend({
   /** An activity's id, or a guide's, like "12-17/maths". */
   id: text(80),
-  verdict: oneOf(['approved', 'rewritten', 'withdrawn']),
+  verdict: oneOf(VERDICTS),
   role: oneOf(['writer', 'reviewer']),
   signedAt: z.iso.datetime('must be a time in UTC, like 2027-01-06T10:00:00Z'),
   hash: text(64),

@@ -1,7 +1,7 @@
 import type { Credit } from '@planner/shared';
 import { createHash } from 'node:crypto';
 import { groupBy } from './group-by';
-import type { SignOff, WrittenActivity, WrittenGuide } from './schema';
+import { idOf, type Signable, type SignOff } from './schema';
 
 export const hashOf = (value: unknown) =>
   createHash('sha256').update(JSON.stringify(value)).digest('hex');
@@ -9,7 +9,7 @@ export const hashOf = (value: unknown) =>
 const BOOKKEEPING = new Set(['version', 'withdrawn']);
 
 /** What an educator signs: every word and tag, however its file is laid out. */
-export function contentHash(entry: WrittenActivity | WrittenGuide): string {
+export function contentHash(entry: Signable): string {
   const content = Object.entries(entry).filter(
     ([field, value]) => value !== undefined && !BOOKKEEPING.has(field),
   );
@@ -19,8 +19,8 @@ export function contentHash(entry: WrittenActivity | WrittenGuide): string {
 /** Looks up the sign-offs that still hold for an entry: those of this very content. */
 export function standingSignOffs(signOffs: readonly SignOff[]) {
   const byId = groupBy(signOffs, ({ id }) => [id]);
-  return (id: string, entry: WrittenActivity | WrittenGuide): SignOff[] => {
-    const history = byId.get(id);
+  return (entry: Signable): SignOff[] => {
+    const history = byId.get(idOf(entry));
     if (!history) return [];
     const hash = contentHash(entry);
     const ofThisContent = history.filter((signOff) => signOff.hash === hash);
@@ -37,3 +37,6 @@ export function creditFrom(standing: readonly SignOff[]): Credit | undefined {
     signOff && { role: signOff.role, name: signOff.name, qualification: signOff.qualification }
   );
 }
+
+export const creditLine = ({ role, name, qualification }: Credit) =>
+  `${role === 'writer' ? 'Written' : 'Reviewed'} by ${name}, ${qualification}`;

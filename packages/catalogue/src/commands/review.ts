@@ -1,6 +1,6 @@
 import { plural } from '@planner/shared';
 import { InvalidArgumentError, type Command } from 'commander';
-import { checkSource } from '../check';
+import { checkSource, withdrawalGaps } from '../check';
 import { findingLine } from '../finding';
 import { loadSource, offered, valuesOf } from '../load';
 import { coverageTable } from '../review/coverage-table';
@@ -28,6 +28,9 @@ export function addReviewCommands(program: Command, folder: () => string) {
       const source = loadSource(folder());
       const findings = checkSource(source, options);
       for (const finding of findings) console.log(findingLine(finding));
+      for (const gap of options.release ? withdrawalGaps(source) : []) {
+        console.log(`Note, after withdrawals: ${findingLine(gap)}`);
+      }
       const activities = plural(source.activities.length, 'activity', 'activities');
       const guides = plural(source.guides.length, 'guide');
       console.log(`Checked ${activities} and ${guides}: ${plural(findings.length, 'problem')}.`);

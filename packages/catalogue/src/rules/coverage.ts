@@ -119,10 +119,20 @@ export function coverageFindings(activities: readonly WrittenActivity[]): Findin
       .map(({ name, have, need }) => ({
         file: 'activities',
         subject,
-        message: `${name} has ${have} of the ${need} needed: write ${need - have} more`,
+        field: name,
+        message: `has ${have} of the ${need} needed: write ${need - have} more`,
       }));
   return [
     ...shortfalls('all ages', wholeQuotas(activities)),
     ...MONTHS.flatMap((month) => shortfalls(`month ${month}`, monthQuotas(activities, month))),
   ];
+}
+
+export function newShortfalls(
+  before: readonly WrittenActivity[],
+  after: readonly WrittenActivity[],
+) {
+  const key = ({ subject, field }: Finding) => `${subject} ${field}`;
+  const known = new Set(coverageFindings(before).map(key));
+  return coverageFindings(after).filter((finding) => !known.has(key(finding)));
 }
