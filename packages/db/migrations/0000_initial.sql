@@ -52,7 +52,7 @@ CREATE TABLE "media" (
 	"key" text NOT NULL,
 	"file_id" uuid NOT NULL,
 	"content_type" text NOT NULL,
-	"bytes" integer NOT NULL,
+	"sizes" jsonb NOT NULL,
 	"unused_since" timestamp (3) with time zone,
 	CONSTRAINT "media_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
@@ -126,7 +126,7 @@ CREATE TABLE "loose_files" (
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer NOT NULL,
-	"expire" timestamp with time zone
+	"expire" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "server_facts" (

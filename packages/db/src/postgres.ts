@@ -15,14 +15,23 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const pool = new pg.Pool({
     ...connection,
     max: 10,
-    query_timeout: 30_000,
+    statement_timeout: 60_000,
     // A copy that freezes mid-write must not hold an account's lock for ever.
     idle_in_transaction_session_timeout: 60_000,
   });
   // Without these listeners a database restart would end the process.
   pool.on('connect', (client) => client.on('error', reportLostConnection));
+  // The pool repeats what the client has just reported.
   pool.on('error', () => undefined);
-  return { db: drizzle(pool), tidy: async () => undefined, close: () => pool.end() };
+  const db = drizzle(pool);
+  // Drizzle never releases a connection whose BEGIN fails, so a few outages would empty the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return { db, tidy: async () => undefined, close: () => pool.end() };
 }
 
 /** Copies that start together take turns. The lock ends with the connection. */

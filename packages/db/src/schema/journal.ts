@@ -1,4 +1,4 @@
-import type { Entitlement, Recap, RecordKind } from '@planner/shared';
+import type { Entitlement, MediaVariant, Recap, RecordKind } from '@planner/shared';
 import type { StoredRecord } from '@planner/shared/backend';
 import { sql } from 'drizzle-orm';
 import {
@@ -76,6 +76,8 @@ export const records = pgTable(
 
 export const NEXT_SEQUENCE = sql`nextval('records_sequence_seq')`;
 
+export type MediaSizes = { original: number } & Partial<Record<MediaVariant, number>>;
+
 export const media = pgTable(
   'media',
   {
@@ -84,7 +86,8 @@ export const media = pgTable(
     /** Names the files in the store. It is new for each upload, so a purge can't race with one. */
     fileId: uuid('file_id').notNull(),
     contentType: text('content_type').notNull(),
-    bytes: integer('bytes').notNull(),
+    /** In bytes. A photo has every variant; a voice note has only its original. */
+    sizes: jsonb('sizes').$type<MediaSizes>().notNull(),
     /** Null while a live memory is known to hold it. */
     unusedSince: instant('unused_since'),
   },

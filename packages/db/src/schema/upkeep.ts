@@ -1,4 +1,4 @@
-import { integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 /** Files that no media row holds: uploads under way, and deletions not yet carried out. */
@@ -7,11 +7,10 @@ export const looseFiles = pgTable('loose_files', {
   removeAfter: instant('remove_after').notNull(),
 });
 
-/** The columns that rate-limiter-flexible expects. */
 export const rateLimits = pgTable('rate_limits', {
   key: text('key').primaryKey(),
   points: integer('points').notNull(),
-  expire: timestamp('expire', { withTimezone: true }),
+  expire: instant('expire').notNull(),
 });
 
 export const jobs = pgTable('jobs', {
