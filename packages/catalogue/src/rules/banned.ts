@@ -1,6 +1,6 @@
-import { anyOf, firstMatch, sentencesOf } from './words';
+import { firstMatch, sentencesOf, without } from './words';
 
-const BANNED = anyOf(`
+const BANNED = `
   balloon, water bead, marble, magnet, magnetic, (?:button|coin) (?:battery|batteries|cell),
   tea ?light, candle, fairy light, glitter, slime, borax, shaving (?:foam|cream), essential oil,
   (?:foil|space|emergency) blanket,
@@ -12,23 +12,19 @@ const BANNED = anyOf(`
   (?:toss|throw|shake) your (?:baby|child)(?!'), swing (?:them|your baby|your child) by,
   (?:tie|knot|loop|hang) [^.]{1,40} a?round (?:their|your (?:baby|child)'s) neck,
   (?:in|into|on|onto|over|above|to) (?:the|their) cot, taste safe, safe depth
-`);
+`;
 
 // Figures of speech, and the one thing that does belong in a cot.
-const HARMLESS = anyOf(
-  `
+const HARMLESS = `
   (?:pretend|imaginary|invisible|paper|finger) (?:birthday )?(?:balloon|candle|honey|popcorn),
-  (?:like|as|is|are|be|being|becomes?) (?:an? |the )?(?:\\w+ ){0,2}(?:balloon|candle|magnet|popcorn),
+  (?:like|as|be|being|becomes?|(?:finger|fingers|tummy) (?:is|are)) (?:an? |the )?(?:\\w+ ){0,2}(?:balloon|candle|magnet|popcorn),
   (?:balloon|candle) breath, hot air balloon, honey ?bee, (?:snail|slug)(?:'s)? slime,
   (?:back|sleep|down) in (?:the|their) cot
-  `,
-  'g',
-);
+`;
 
 /** The first thing in some text that no activity or guide may use, at any age. */
 export function bannedThingIn(texts: readonly (string | undefined)[]): string | undefined {
-  const sentences = sentencesOf(texts).map((sentence) => sentence.replace(HARMLESS, '_'));
-  return firstMatch(sentences, BANNED);
+  return firstMatch(without(sentencesOf(texts), HARMLESS), BANNED);
 }
 
 export const bannedMessage = (thing: string) =>

@@ -85,8 +85,8 @@ function* momentProblems(activity: WrittenActivity): Generator<Problem> {
       message: 'sends a baby under 6 months outdoors in the heat: remove hot',
     };
   }
-  const inWarmDaylight = weatherOk.includes('hot') && timeSlots.some((slot) => slot !== 'evening');
-  if (inWarmDaylight && !hazards.includes('sun')) {
+  const inDaylight = timeSlots.some((slot) => slot !== 'evening');
+  if (inDaylight && weatherOk.includes('hot') && !hazards.includes('sun')) {
     yield { field: 'hazards', message: 'lacks sun, though this is outdoors on hot days: add it' };
   }
 }

@@ -1,156 +1,137 @@
 import type { Allergen, Hazard } from '@planner/shared';
-import { anyOf } from './words';
 
 /**
- * The words that give away a hazard or an allergen. A noun counts only among the materials, where
- * it is real: in a step, "the river" is as likely to be a towel. Phrases count in the steps too.
+ * The words that give away a hazard or an allergen, as patterns for `anyOf`. A bare noun counts
+ * only among the materials, where it is real: in a step, "the river" is as likely to be a towel.
  */
 export interface Signs {
-  materials?: RegExp;
-  steps?: RegExp;
-  /** Phrases that hold one of the words but not the risk. */
-  except?: RegExp;
-  /** The month from which it needs no tag. */
-  untilMonth?: number;
-}
-
-function signs(words: {
   materials?: string;
   steps?: string;
+  /** Phrases that hold one of the words but not the risk. */
   except?: string;
+  /** The month from which it needs no tag. */
   untilMonth?: number;
-}): Signs {
-  return {
-    materials: words.materials ? anyOf(words.materials) : undefined,
-    steps: words.steps ? anyOf(words.steps) : undefined,
-    except: words.except ? anyOf(words.except, 'g') : undefined,
-    untilMonth: words.untilMonth,
-  };
+  /** The steps count only out of doors, as indoors the thing is make-believe. */
+  outdoors?: true;
 }
 
-const PACKAGING = '(?:box|tub|pot|carton|bottle|packet|tin|lid|bowl|spoon|cup|jug|board|bag)';
-const FOODS = `banana, apple, pear, satsuma, strawberry, strawberries, blueberries, raspberries,
-  cucumber, melon, avocado, toast, bread, cracker, yoghurt, cheese, porridge, fruit, snack,
-  finger food, cooked \\w+`;
+const FEW_WORDS = '(?:\\w+ ){0,3}';
+const CHILD = '(?:your baby|your child|them)';
+const VESSEL = '(?:bowl|tub|tray|bucket|basin|pan|sink|bath)';
+const PETTING = `(?:stroke|pat|feed|brush|groom) (?:your|a friend's|the family) (?:pet|dog|cat|rabbit)`;
 
 export const HAZARD_SIGNS: Record<Hazard, Signs> = {
-  'tummy-time': signs({
-    steps:
-      'tummy time, (?:lay|lie|put|place|settle|roll) (?:your baby|them) (?:down )?on(?:to)? their (?:tummy|front)',
+  'tummy-time': {
+    steps: `tummy time, tummy down, on their (?:front|forearms), (?:baby|them) (?:is |lies? |lying |down )?on(?:to)? their tummy`,
     untilMonth: 6,
-  }),
-  holding: signs({
-    steps:
-      "(?:hold|carry|cradle) your baby(?!'), (?:your baby|them) (?:\\w+ )?(?:on|against) your (?:bare )?(?:chest|shoulder)",
+  },
+  holding: {
+    steps: `(?:hold|carry|cradle) your baby(?!'), ${CHILD} ${FEW_WORDS}(?:on|against|over|in) your (?:bare )?(?:chest|shoulder|arms)`,
     untilMonth: 4,
-  }),
-  sling: signs({ materials: 'sling, baby carrier', steps: 'in (?:a|the|your) sling' }),
-  water: signs({
-    materials: '(?:bowl|tub|tray|bucket|basin|pan|jug) of (?:\\w+ ){0,2}water, paddling pool',
-    steps: `(?:pour|run|put|tip) [^.]{0,30}water in(?:to)? (?:a|the|one|each) (?:\\w+ ){0,2}(?:bowl|tub|tray|bucket|basin|sink|bath),
-      (?:fill|filled) (?:a|the) (?:\\w+ ){0,2}(?:bowl|tub|tray|bucket|basin|sink|bath) with [^.]{0,20}water,
-      (?:your child|your baby|they) (?:is|are|sits?) in the bath, (?:at|during) bath ?time, run (?:a|the) (?:\\w+ )?bath,
-      (?:to|by|beside|at) (?:a|the) (?:duck pond|canal)`,
-  }),
-  windows: signs({
+  },
+  sling: { materials: 'sling, baby carrier', steps: 'in (?:a|the|your) sling' },
+  water: {
+    materials: `${VESSEL} (?:of|with) ${FEW_WORDS}water, full of water, paddling pool`,
+    steps: `(?:pour|run|put|tip) [^.]{0,30}water in(?:to)? (?:a|the|one|each) ${FEW_WORDS}${VESSEL},
+      fill (?:a|the) ${FEW_WORDS}${VESSEL} with ${FEW_WORDS}water, ^in the bath, (?:is|are|sits?) in the bath,
+      (?:at|during) bath ?time, bath ?water, run (?:a|the) ${FEW_WORDS}bath, duck pond, canal, edge of a pond`,
+  },
+  windows: {
     steps:
-      '(?:at|by|beside|out of|to) (?:a|the) (?:shut |closed |sunny |bright )?window, window ?sill, window ?pane',
-    except: 'window (?:in|of) the \\w+, shop window, (?:bus|train|car) window',
-  }),
-  kitchen: signs({ steps: 'kitchen (?:sink|worktop|counter|cupboard|floor), worktop' }),
-  fabric: signs({
-    materials: 'scarf, scarves, muslin, pillowcase',
-    steps:
-      "(?:cloth|towel|blanket|sheet|flannel) over (?:their|your (?:baby|child)'s) (?:head|face), (?:crawl|hide|sit)s? under (?:a|the) (?:cloth|towel|blanket|sheet)",
+      '(?:at|by|beside|near|out of|to|find) (?:a|the) (?:shut |closed |sunny |bright )?window, window ?(?:sill|pane)',
+    except:
+      '(?:shop|bus|train|car) window, window (?:in|of) the \\w+, (?:towards|points? to) the window',
+  },
+  kitchen: {
+    steps: 'kitchen (?:sink|worktop|counter|cupboard|floor|drawer), worktop, while you cook',
+  },
+  fabric: {
+    materials: 'scarf, scarves, muslin, pillowcase, flannel, tea towel',
+    steps: `(?:cloth|towel|blanket|sheet) over (?:their|your (?:baby|child)'s) (?:head|face),
+      (?:crawl|hide|sit)s? under (?:a|the) (?:cloth|towel|blanket|sheet)`,
+    except: 'damp flannel',
     untilMonth: 24,
-  }),
-  cords: signs({
+  },
+  cords: {
     materials: 'string, ribbon, wool, (?:shoe)?lace, cord, rope, twine',
-    except: 'cotton wool, wool(?:len)? (?:hat|sock|jumper|scarf|blanket)',
-  }),
-  sun: signs({
-    steps: '(?:in|into) (?:the )?(?:full|bright|hot|direct) sun(?:shine)?',
-    except: '(?:never|not) in \\w+ sun(?:shine)?',
-  }),
-  roads: signs({
-    steps: 'pavement, kerb, (?:zebra|pelican) crossing, (?:along|down|up) your (?:street|road)',
-  }),
-  food: signs({
-    steps: `(?:they|them|child|baby) (?:can |may |to )?(?:eat|taste|nibble)s? (?:it|them|one|each|the|some)`,
-    materials: `(?:ripe|sliced|chopped|grated|mashed|cooked) (?:${FOODS.split(/,\s+/).join('|')}), finger food, snack`,
-    except: `\\w+ ${PACKAGING}`,
-  }),
-  plants: signs({
-    materials:
-      'soil, compost, mud, (?:fallen|dry|autumn) leaves, twig, petal, daisies, dandelion, pine ?cone, cress',
+    except: 'cotton wool, wool (?:hat|sock|jumper|scarf|blanket)',
+  },
+  sun: { steps: 'sunshine, sunny, in the sun', outdoors: true },
+  roads: {
+    steps: 'pavement, kerb, (?:zebra|pelican) crossing, bus stop, (?:quiet|your) street',
+    outdoors: true,
+  },
+  food: {
+    materials: `(?:ripe|sliced|chopped|grated|mashed|cooked|boiled) (?:soft )?(?:banana|apple|pear|cheese|carrot|potato|pea|rice|fruit|avocado),
+      finger food, toast, yogh?urt, pancake, raspberries, strawberries, blueberries`,
     steps:
-      '(?:pick|pick up|gather|collect) (?:\\w+ ){0,3}(?:leaves|twigs|petals|daisies|dandelions)',
+      '(?:they|them|child|baby) (?:can |may |to )?(?:eat|taste|nibble)s? (?:it|them|one|each|the|some)',
+    except: 'yogh?urt (?:pot|tub|lid), your own [^.]+',
+  },
+  plants: {
+    materials: `soil, compost, mud, (?:fallen|dry|autumn) (?:leaf|leaves), twig, petal, daisies, dandelion,
+      (?:pine|fir) ?cone, cress, potted \\w+, (?:house|pot) ?plant`,
+    steps: `(?:pick|pick up|gather|collect) ${FEW_WORDS}(?:leaf|leaves|twig|petal|daisy|daisies|dandelion|flower), fallen leaves`,
     except: 'paper \\w+',
-  }),
-  animals: signs({
-    steps:
-      "(?:stroke|pat|feed|brush|groom) (?:your|a friend's|the family) (?:pet|dog|cat|rabbit), (?:hold|touch|pick up) (?:a|the) (?:worm|snail|woodlouse|ladybird)",
-  }),
-  climbing: signs({
-    steps:
-      '(?:child|baby|them|they) (?:can |to )?(?:climb|clamber)s? (?:up|on|onto|over), climbing frame',
-  }),
-  paint: signs({
+    outdoors: true,
+  },
+  animals: {
+    materials: 'pet',
+    steps: `${PETTING}, (?:hold|touch|pick up|find) (?:a|the) (?:worm|snail|woodlouse|ladybird), city farm`,
+  },
+  climbing: {
+    steps: `(?:child|baby|them|they) (?:can |to )?(?:climb|clamber)s? (?:up|onto|over), climbing frame`,
+  },
+  paint: {
     materials: 'paint, crayon, chalk, glue, felt (?:tip|pen), marker pen',
     except: 'paint ?(?:brush|roller)',
-  }),
-  'raw-flour': signs({
-    materials: 'flour, cornflour, (?:play ?)?dough',
-    except: `flour ${PACKAGING}`,
-  }),
-  heat: signs({
-    materials: 'sharp knife, kettle, skewer, grater',
-    steps:
-      '(?:boiling|boiled) water, preheat, (?:heat|light) the oven, bake (?:\\w+ ){0,3}(?:for|at) \\d+, on the hob',
-  }),
-  scissors: signs({
-    materials: "(?:children's|child's|safety) scissors",
+  },
+  'raw-flour': { materials: 'flour, cornflour, (?:play ?)?dough' },
+  heat: {
+    materials: 'knife, kettle, skewer, grater',
+    steps: `(?:boiling|boiled) water, boil the, preheat, heat the oven, bake ${FEW_WORDS}(?:for|at) \\d+, on the hob`,
+    except: `(?:table|butter|blunt|plastic|child's|children's|cutlery|toddler) knife`,
+  },
+  scissors: {
+    materials: `(?:children's|child's|safety) scissors`,
     steps: '(?:child|them|they) (?:can |to )?snip',
-  }),
-  salt: signs({
+  },
+  salt: {
     materials: 'salt, salted',
     steps: 'salt (?:dough|tray)',
-    except: '(?:no|without) salt, salt free',
-  }),
-  'small-parts': signs({
+    except: 'pinch of salt, salt free',
+  },
+  'small-parts': {
     materials: `bead, button, coin, pom ?pom, pebble, conker, acorn, bottle (?:top|cap), ice cube,
-      (?:dry|dried|uncooked|raw) (?:pasta|rice|bean|pea|chickpea|lentil|spaghetti|penne), lentil,
-      dice, paper ?clip, small stone, gravel, cotton wool ball, ping pong ball, sequin, cork`,
-    except: 'ice cube tray, with (?:\\w+ ){0,3}button',
-  }),
+      (?:dry|dried|uncooked|raw) (?:pasta|rice|bean|pea|chickpea|spaghetti|penne), lentil,
+      (?:sunflower|pumpkin) seed, dice, paper ?clip, small stone, gravel, cotton wool ball,
+      ping pong ball, sequin, cork`,
+    except: `ice cube tray, with ${FEW_WORDS}button`,
+  },
 };
 
 export const ALLERGEN_SIGNS: Record<Allergen, Signs> = {
-  wheat: signs({
-    materials:
-      'flour, (?:play ?)?dough, pasta, spaghetti, penne, noodle, couscous, bread, toast, cracker, biscuit, cereal, pitta, chapati, tortilla, breadstick, semolina',
+  wheat: {
+    materials: `flour, (?:play ?)?dough, pasta, spaghetti, penne, noodle, couscous, bread, toast,
+      cracker, biscuit, cereal, pitta, chapati, tortilla, flatbread, pancake, breadstick, semolina`,
     except:
       '(?:corn|rice|gram) flour, cereal (?:bowl|spoon), biscuit (?:cutter|tin), bread (?:board|bin)',
-  }),
-  milk: signs({
-    materials: 'milk, yogh?urt, cheese, butter, custard, ice cream, cream',
+  },
+  milk: {
+    materials:
+      'milk, yogh?urt, cheese, butter, custard, (?:ice|double|single|whipping) cream, pancake',
     except:
-      '(?:oat|soya|coconut|breast) milk, (?:peanut|nut) butter, butter (?:knife|bean), (?:sun|nappy|hand|baby|moisturising|usual|skin) cream, ice cream scoop',
-  }),
-  egg: signs({
-    materials: 'egg, eggshell, mayonnaise',
-    except: 'egg (?:cup|timer|whisk|shaped|sized)',
-  }),
-  peanuts: signs({ materials: 'peanut, monkey nut' }),
-  nuts: signs({
-    materials: 'almond, walnut, hazelnut, cashew, pistachio, pesto, marzipan, nut butter',
-  }),
-  sesame: signs({ materials: 'sesame, tahini, hummus, houmous' }),
-  soya: signs({ materials: 'soya, soy, tofu, edamame' }),
-  fish: signs({ materials: 'tuna, salmon, sardine, mackerel, fish finger' }),
-  latex: signs({ materials: 'latex, (?:rubber|elastic) band, (?:rubber|washing up) glove' }),
-  pets: signs({
-    materials: 'pet, (?:dog|cat) (?:food|brush)',
-    steps: "(?:stroke|pat|feed|brush|groom) (?:your|a friend's|the family) (?:pet|dog|cat|rabbit)",
-  }),
+      '(?:oat|soya|coconut|breast) milk, (?:peanut|nut) butter, butter (?:knife|bean), ice cream scoop',
+  },
+  egg: {
+    materials: 'egg, eggshell, mayonnaise, omelette, pancake',
+    except: 'egg (?:cup|timer|whisk|shaped|sized), size of an egg',
+  },
+  peanuts: { materials: 'peanut, monkey nut' },
+  nuts: { materials: 'almond, walnut, hazelnut, cashew, pistachio, pesto, marzipan, nut butter' },
+  sesame: { materials: 'sesame, tahini, hummus, houmous' },
+  soya: { materials: 'soya, soy, tofu, edamame' },
+  fish: { materials: 'tuna, salmon, sardine, mackerel, fish finger' },
+  latex: { materials: 'latex, (?:rubber|elastic) band, (?:rubber|washing up) glove' },
+  pets: { materials: 'pet, (?:dog|cat) (?:food|brush)', steps: PETTING },
 };

@@ -1,9 +1,15 @@
 import { foldText } from '@planner/shared';
 
+const compiled = new Map<string, RegExp>();
+
 /** Matches any of some comma-separated patterns as whole words, singular or plural. */
 export function anyOf(patterns: string, flags = ''): RegExp {
-  const choices = patterns.trim().split(/,\s+/).join('|');
-  return new RegExp(`\\b(?:${choices})(?:e?s)?\\b`, flags);
+  const key = flags + patterns;
+  const regex =
+    compiled.get(key) ??
+    new RegExp(`\\b(?:${patterns.trim().split(/,\s+/).join('|')})(?:e?s)?\\b`, flags);
+  compiled.set(key, regex);
+  return regex;
 }
 
 /** Folded, with hyphens as spaces, so that one pattern finds "pom-pom" and "Pom pom". */
@@ -15,10 +21,12 @@ export function sentencesOf(texts: readonly (string | undefined)[]): string[] {
   );
 }
 
-export function firstMatch(sentences: readonly string[], pattern?: RegExp): string | undefined {
-  for (const sentence of sentences) {
-    const match = pattern?.exec(sentence);
-    if (match) return match[0];
-  }
-  return undefined;
+export function without(sentences: string[], patterns?: string): string[] {
+  if (!patterns) return sentences;
+  return sentences.map((sentence) => sentence.replace(anyOf(patterns, 'g'), '_'));
+}
+
+export function firstMatch(sentences: string[], patterns?: string): string | undefined {
+  if (!patterns) return undefined;
+  return sentences.map((sentence) => anyOf(patterns).exec(sentence)?.[0]).find(Boolean);
 }

@@ -88,7 +88,7 @@ export function rowsIn(grids: readonly Grid[]): { rows: Row[]; notes: string[] }
   });
   if (tables.length === 0) {
     throw new CatalogueError(
-      'No row has the exported headings, such as Verdict, ID and Row code. Start from "pnpm catalogue export".',
+      'No row has the exported headings, such as Verdict, ID and Row code. Start from an export, and for CSV save its Activities or Guides sheet.',
     );
   }
 
