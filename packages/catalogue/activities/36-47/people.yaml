@@ -411,7 +411,7 @@
     - Keep going until both are content.
   say: Stripy likes that idea, but Spotty doesn't. What else could we try?
   easier: Suggest two fixes, and let them pick one to try.
-  harder: Make it a quarrel that turns cannot solve, such as who gets to be the captain first.
+  harder: Make it a quarrel that turns cannot solve, such as one wanting noise and the other quiet.
   why: It is far easier to be fair about somebody else's quarrel, and the steps are the same ones your child will need for their own.
   learningAreas: [personal, communication]
   goals: [relationships, listening]

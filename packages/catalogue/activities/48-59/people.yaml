@@ -125,7 +125,7 @@
   steps:
     - Turn a jumper inside out, pull one trouser leg through and swap a pair of shoes over. Blame an imp.
     - Ask your child to find everything that is wrong. Seams and labels are clues.
-    - Show them how to reach down a sleeve, bite the cuff with their fingers and pull it back.
+    - Show them how to reach down a sleeve, grip the cuff and pull it back.
     - They fix the rest, put it all on and do five star jumps.
     - Let them be the imp with your clothes, and talk you through the repairs.
   say: Arm down the tunnel, grab the end, and pull!

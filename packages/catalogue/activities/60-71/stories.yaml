@@ -228,7 +228,7 @@
   materials: [Twelve slips of paper, A pencil]
   steps:
     - Make a who pile with "The pig", "A hen" and "The cat".
-    - Make a doing pile with "sat on", "hid in" and "fed". The last pile has "Dad", "a bun" and "the bus", each with a full stop.
+    - Make a doing pile with "sat on", "hid in" and "fed". The last pile has "Dad" (or another short name), "a bun" and "the bus", each with a full stop.
     - Your child turns up one from each and reads along the row. Tell them "the" if it is new.
     - Have them read it again smoothly, then shut their eyes and picture it.
     - Change one slip at a time, and vote for the silliest.
