@@ -108,7 +108,7 @@ export const guideSchema = fields({
   area: oneOf(LEARNING_AREAS),
   notice: text(600),
   ways: listOf(text(300), 3, 3),
-  activityIds: listOf(id, 3, 3),
+  activityIds: listOf(id, 2, 3),
 });
 export type WrittenGuide = z.infer<typeof guideSchema>;
 

@@ -66,7 +66,7 @@ export const HAZARD_SIGNS: Record<Hazard, Signs> = {
       finger food, toast, yogh?urt, pancake, raspberries, strawberries, blueberries`,
     steps:
       '(?:they|them|child|baby) (?:can |may |to )?(?:eat|taste|nibble)s? (?:it|them|one|each|the|some)',
-    except: 'yogh?urt (?:pot|tub|lid), your own [^.]+',
+    except: 'yogh?urt (?:pot|tub|lid), (?:your own|grains? of|crumbs? of) [^.]+',
   },
   plants: {
     materials: `soil, compost, mud, (?:fallen|dry|autumn) (?:leaf|leaves), twig, petal, daisies, dandelion,
