@@ -73,7 +73,7 @@
   version: 1
   title: Plate steering wheel
   emoji: 🚘
-  summary: Hold a plate in both hands and drive from room to room.
+  summary: Hold a plate in both hands, and turn it to steer round the furniture.
   minAgeMonths: 20
   maxAgeMonths: 33
   minutes: 10
@@ -89,9 +89,9 @@
   materials: [Two plastic plates]
   steps:
     - Take a plate each, click on a pretend seat belt and start your engines.
-    - Set off in front, turning your plate in a big way at every corner.
-    - Meet a cushion or chair in the road and press the middle to hoot.
-    - Pull over to let your child overtake, and follow their route.
+    - Show how the wheel turns, one hand up and one hand down, with a big lean to match.
+    - Let your child drive off round the room. Call "corner" as they near a chair, so that they turn the wheel.
+    - Stop in their road and wait. Only a press on the middle of the plate and a beep will move you.
     - Drive home to the sofa and hand in the wheels.
   say: Turn, turn, turn. Beep beep! Mind out, chair.
   easier: Drive side by side on the sofa, leaning as you steer.
