@@ -191,7 +191,7 @@
   seasons: []
   interestTags: [stories, food]
   keywords: [labels, print]
-  materials: [Four unopened packets that your child often sees]
+  materials: [Four unopened cardboard food packets that your child often sees]
   steps:
     - Stand the packets in a row on the table, and say you cannot remember which is which.
     - Ask which one says rice, or tea, or whatever you have.
