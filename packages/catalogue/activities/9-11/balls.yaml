@@ -15,7 +15,7 @@
   seasons: []
   interestTags: [balls, puzzles]
   keywords: [tracking, patting, hidden ball]
-  materials: [A ball about the size of a grapefruit, A bath towel]
+  materials: [A plastic or cloth ball about the size of a grapefruit, A bath towel]
   steps:
     - Spread the towel in front of your seated baby and let them see the ball go under it.
     - Reach underneath and roll the ball slowly, so that a lump crosses the towel.
@@ -50,7 +50,7 @@
   seasons: []
   interestTags: [balls, people]
   keywords: [rolling, turn taking]
-  materials: [A light ball too big to bite]
+  materials: [A light plastic or cloth ball at least as big as a grapefruit]
   steps:
     - Sit facing your baby with your legs curved round them in a diamond.
     - Say their name and roll the ball gently into their lap.
@@ -85,7 +85,7 @@
   seasons: []
   interestTags: [balls]
   keywords: [poking, placing, balance]
-  materials: [A light ball about the size of a grapefruit, A wide plastic tub that the ball sits on]
+  materials: [A light plastic ball about the size of a grapefruit, A wide plastic tub that the ball sits on]
   steps:
     - Stand the tub between your baby's feet and settle the ball on its rim.
     - Hold up one finger, bring it in slowly and poke the ball off.
@@ -120,7 +120,7 @@
   seasons: []
   interestTags: [balls, movement]
   keywords: [feet, nudging, standing]
-  materials: [A big light ball]
+  materials: [A light plastic football]
   steps:
     - Kneel behind your standing baby and hold them round the ribs, feet flat on the floor.
     - Rest the ball against their bare toes so that they look down.

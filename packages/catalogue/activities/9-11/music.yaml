@@ -55,7 +55,7 @@
     - Find a quiet spot and get your face level with your baby's.
     - Sing "cuck-oo" like a doorbell, lifting your chin for the high note and dropping it for the low one.
     - Count to eight in your head. Babies need a long gap to find their voice.
-    - If a sound comes, sing it back on the very note they used, then add your two notes.
+    - If a sound comes, smile and answer with the same two notes, so that you are taking turns.
     - Fit other words to the same little tune, such as their name or "night-night".
   say: Cuck-oo! Hel-lo! I heard you singing.
   easier: Hold one long note with their cheek against yours, and see if they drone along.
