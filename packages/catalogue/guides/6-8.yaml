@@ -23,7 +23,7 @@
     - Lie on the floor and look at it from their height. Clear away anything small enough to swallow.
     - Put a toy a little to one side, so that they have to lean or turn for it.
     - Let them practise sitting between your legs, where every topple has a soft landing.
-  activityIds: [toe-catch, bulldozer-feet, back-over-you-go]
+  activityIds: [sitting-nest, roll-to-me, toe-catch]
 
 - band: 6-8
   area: literacy
@@ -32,7 +32,7 @@
     - Give them a cloth book to hold while you read from another.
     - Skip the printed words if you like, and just name one thing on each page.
     - Share a book at the same point each evening, cuddled up in the same spot.
-  activityIds: [a-book-to-wrestle, five-piggies, mouse-goes-to-bed]
+  activityIds: [a-book-to-wrestle, pat-the-animal, the-star-that-waits]
 
 - band: 6-8
   area: maths
@@ -41,7 +41,7 @@
     - Hand over one baby spoon and then another, saying "one" and "two".
     - Use "more" and "all gone" at feeds, just as each one happens.
     - Put a large plastic bowl and a beaker side by side, and let them work out how to hold each.
-  activityIds: [two-cups-come-apart, baby-takes-the-lift, pop-go-the-poppers]
+  activityIds: [two-cups-come-apart, big-lid-little-lid, two-taps-three-taps]
 
 - band: 6-8
   area: world
@@ -59,4 +59,4 @@
     - When they bang, bang along at their speed, and stop when they stop.
     - Let them smear the last of a food they have eaten before across the high chair tray.
     - Sing a favourite song in a deep voice and then a tiny one, and watch their face.
-  activityIds: [tabletop-drummer, sing-my-note, colour-clouds]
+  activityIds: [wet-hand-pictures, saucepan-and-spoon, sing-my-note]

@@ -32,7 +32,7 @@
     - Keep a few board books on the floor with the toys, where they can help themselves.
     - Lift the next page a little, so that their hand can finish the turn.
     - Make the sound for whatever they pat, whether it is a cow or a car.
-  activityIds: [two-books-one-choice, your-turn-to-read, five-piggies]
+  activityIds: [two-books-one-choice, page-flipper, your-turn-to-read]
 
 - band: 9-11
   area: maths

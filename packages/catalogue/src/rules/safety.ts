@@ -50,7 +50,9 @@ export function* safetyProblems(activity: WrittenActivity): Generator<Problem> {
     const sign = signOf(HAZARD_SIGNS[hazard]);
     const { fromMonth } = HAZARD_DETAILS[hazard];
     // A hazard with a first month is one of touch: a baby may watch while the adult draws.
-    if (!sign || (fromMonth > 0 && isKeptFromChild(sign))) continue;
+    // The warning for heat is about the adult's own work, so from its month it is always needed.
+    const excusable = hazard === 'heat' ? activity.minAgeMonths < fromMonth : fromMonth > 0;
+    if (!sign || (excusable && isKeptFromChild(sign))) continue;
     const message =
       activity.minAgeMonths >= fromMonth
         ? `lacks ${hazard}, though the text has "${sign}": add it`

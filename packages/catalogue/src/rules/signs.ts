@@ -31,10 +31,10 @@ export const HAZARD_SIGNS: Record<Hazard, Signs> = {
   },
   sling: { materials: 'sling, baby carrier', steps: 'in (?:a|the|your) sling' },
   water: {
-    materials: `${VESSEL} (?:of|with) ${FEW_WORDS}water, full of water, paddling pool`,
+    materials: `${VESSEL} (?:of|with) ${FEW_WORDS}water, full of water, paddling pool, baby bath, (?:jug|saucepan) (?:of|with) ${FEW_WORDS}water`,
     steps: `(?:pour|run|put|tip) [^.]{0,30}water in(?:to)? (?:a|the|one|each) ${FEW_WORDS}${VESSEL},
       fill (?:a|the) ${FEW_WORDS}${VESSEL} with ${FEW_WORDS}water, ^in the bath, (?:is|are|sits?) in the bath,
-      (?:at|during) bath ?time, bath ?water, run (?:a|the) ${FEW_WORDS}bath, duck pond, canal, edge of a pond`,
+      (?:at|during) bath ?time, bath ?water, run (?:a|the) ${FEW_WORDS}bath, duck pond, canal, footbridge, enough water, edge of a pond`,
   },
   windows: {
     steps:
@@ -63,7 +63,7 @@ export const HAZARD_SIGNS: Record<Hazard, Signs> = {
   },
   food: {
     materials: `(?:ripe|sliced|chopped|grated|mashed|cooked|boiled) (?:soft )?(?:banana|apple|pear|cheese|carrot|potato|pea|rice|fruit|avocado),
-      finger food, toast, yogh?urt, pancake, raspberries, strawberries, blueberries`,
+      finger food, (?:soft|slice of) (?:fruit|vegetable|bread), cooked (?:until )?soft, toast, yogh?urt, pancake, raspberries, strawberries, blueberries`,
     steps:
       '(?:they|them|child|baby) (?:can |may |to )?(?:eat|taste|nibble)s? (?:it|them|one|each|the|some)',
     except: 'yogh?urt (?:pot|tub|lid), (?:your own|grains? of|crumbs? of) [^.]+',
@@ -80,7 +80,7 @@ export const HAZARD_SIGNS: Record<Hazard, Signs> = {
     steps: `${PETTING}, (?:hold|touch|pick up|find) (?:a|the) (?:worm|snail|woodlouse|ladybird), city farm`,
   },
   climbing: {
-    steps: `(?:child|baby|them|they) (?:can |to )?(?:climb|clamber)s? (?:up|onto|over), climbing frame`,
+    steps: `(?:child|baby|them|they) (?:can |to )?(?:climb|clamber)s? (?:up|on|onto|over), climbing frame, (?:jump|step) (?:off|down from) (?:a|the) ${FEW_WORDS}(?:step|log|wall|stump)`,
   },
   paint: {
     materials: 'paint, crayon, chalk, glue, felt (?:tip|pen), marker pen',
@@ -88,8 +88,8 @@ export const HAZARD_SIGNS: Record<Hazard, Signs> = {
   },
   'raw-flour': { materials: 'flour, cornflour, (?:play ?)?dough' },
   heat: {
-    materials: 'knife, kettle, skewer, grater',
-    steps: `(?:boiling|boiled) water, boil the, preheat, heat the oven, bake ${FEW_WORDS}(?:for|at) \\d+, on the hob`,
+    materials: 'knife, kettle, skewer, grater, frying pan',
+    steps: `(?:boiling|boiled) water, boil the, preheat, heat the oven, in a hot oven, simmer, bake ${FEW_WORDS}(?:for|at) \\d+, on the hob`,
     except: `(?:table|butter|blunt|plastic|child's|children's|cutlery|toddler) knife`,
   },
   scissors: {
@@ -105,7 +105,7 @@ export const HAZARD_SIGNS: Record<Hazard, Signs> = {
     materials: `bead, button, coin, pom ?pom, pebble, conker, acorn, bottle (?:top|cap), ice cube,
       (?:dry|dried|uncooked|raw) (?:pasta|rice|bean|pea|chickpea|spaghetti|penne), lentil,
       (?:sunflower|pumpkin) seed, dice, paper ?clip, small stone, gravel, cotton wool ball,
-      ping pong ball, sequin, cork`,
+      ping pong ball, sequin, cork, small (?:brick|shell), lego`,
     except: `ice cube tray, with ${FEW_WORDS}button`,
   },
 };
@@ -113,7 +113,7 @@ export const HAZARD_SIGNS: Record<Hazard, Signs> = {
 export const ALLERGEN_SIGNS: Record<Allergen, Signs> = {
   wheat: {
     materials: `flour, (?:play ?)?dough, pasta, spaghetti, penne, noodle, couscous, bread, toast,
-      cracker, biscuit, cereal, pitta, chapati, tortilla, flatbread, pancake, breadstick, semolina`,
+      cracker, biscuit, cereal, pitta, chapati, tortilla, soft wrap, scone, flatbread, pancake, breadstick, semolina`,
     except:
       '(?:corn|rice|gram) flour, cereal (?:bowl|spoon), biscuit (?:cutter|tin), bread (?:board|bin)',
   },
