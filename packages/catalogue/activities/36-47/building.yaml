@@ -72,7 +72,7 @@
   version: 1
   title: Bridge over the towel river
   emoji: 🌉
-  summary: The river keeps getting wider, and yesterday's bridge will no longer reach.
+  summary: The river keeps getting wider, and the old bridge will no longer reach.
   minAgeMonths: 41
   maxAgeMonths: 64
   minutes: 15
