@@ -27,7 +27,7 @@ function fail(message) {
 }
 
 /** Runs a tool through npx, which finds or fetches it. A signal stops it and all that it started. */
-async function npx(args, failure) {
+export async function npx(args, failure) {
   const child = spawn('npx', args, {
     cwd: ROOT,
     // A host may set NODE_ENV to production, and the build tools would then not be installed.
@@ -44,7 +44,7 @@ async function npx(args, failure) {
   for (const signal of SIGNALS) process.on(signal, stop);
   const [code] = await once(child, 'exit');
   for (const signal of SIGNALS) process.off(signal, stop);
-  if (interrupted) fail('Stopped before the build finished.');
+  if (interrupted) fail('Stopped.');
   if (code !== 0) fail(failure);
 }
 

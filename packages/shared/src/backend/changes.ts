@@ -19,7 +19,7 @@ export function readCursor(cursor: string | null, epoch: string): Position {
   return { epoch, after: reset ? 0 : Number(sequence), reset };
 }
 
-type ChangedRow = RecordMeta & Pick<StoredRecord, 'kind' | 'fields'> & { sequence: number };
+export type ChangedRow = RecordMeta & Pick<StoredRecord, 'kind' | 'fields'> & { sequence: number };
 
 /** `rows` are in sequence order, and run past the page when there are more. */
 export function changesPage(rows: readonly ChangedRow[], from: Position): ChangesPage {

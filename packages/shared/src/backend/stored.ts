@@ -14,7 +14,7 @@ export interface StoredRecord extends RecordMeta {
 
 export function toServerRecord(stored: RecordMeta & Pick<StoredRecord, 'fields'>): ServerRecord {
   const { id, createdAt, updatedAt, revision, deletedAt, fields } = stored;
-  return { ...(fields ?? { purged: true }), id, createdAt, updatedAt, revision, deletedAt };
+  return { id, createdAt, updatedAt, revision, deletedAt, ...(fields ?? { purged: true }) };
 }
 
 export const childIdOf = (fields: StoredRecord['fields']) =>

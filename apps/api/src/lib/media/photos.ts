@@ -15,10 +15,11 @@ export type PhotoCopier = (
   contentType: string,
 ) => Promise<Record<keyof typeof PHOTO_COPIES, Buffer>>;
 
-/** Makes upright JPEG copies that carry no metadata, a few at a time to bound memory. */
+/** Makes upright JPEG copies that carry no metadata. */
 export function createPhotoCopier(): PhotoCopier {
   sharp.cache(false);
-  const inTurn = pLimit(3);
+  // Each photo in hand at once adds about 60 MB for good. HEIC is slow, so it has its own queue.
+  const inTurn = pLimit(1);
   const heicInTurn = pLimit(1);
   return async (path, contentType) => {
     try {

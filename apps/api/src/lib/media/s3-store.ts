@@ -10,6 +10,8 @@ export async function openS3Store({
   bucket: Bucket,
   ...connection
 }: NonNullable<Settings['s3']>): Promise<MediaStore> {
+  // The client is bundled, so its notice about later releases and Node 20 is nothing to act on.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = new S3({
     ...connection,
     // What self-hosted stores most widely support.

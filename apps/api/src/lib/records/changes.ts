@@ -1,20 +1,30 @@
 import { prepared, records } from '@planner/db';
 import type { ChangesPage } from '@planner/shared';
-import { CHANGES_PER_PAGE, changesPage, readCursor } from '@planner/shared/backend';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import {
+  CHANGES_PER_PAGE,
+  changesPage,
+  readCursor,
+  type ChangedRow,
+} from '@planner/shared/backend';
+import { sql, type Column } from 'drizzle-orm';
 import type { Caller } from '../auth/sessions';
 
-const { kind, id, fields, revision, createdAt, updatedAt, deletedAt, sequence } = records;
+const isoText = (instant: Column) =>
+  sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
+/** One JSON value for the page, since mapping it cell by cell cost more than all the rest. */
 const changedAfter = prepared((db) =>
   db
-    .select({ kind, id, fields, revision, createdAt, updatedAt, deletedAt, sequence })
-    .from(records)
-    .where(
-      and(eq(records.userId, sql.placeholder('userId')), gt(sequence, sql.placeholder('after'))),
+    .select({ rows: sql<ChangedRow[] | null>`json_agg(page order by sequence)` })
+    .from(
+      sql`(
+        select kind, id, fields, revision, sequence, ${isoText(records.createdAt)} as "createdAt",
+          ${isoText(records.updatedAt)} as "updatedAt", ${isoText(records.deletedAt)} as "deletedAt"
+        from ${records}
+        where user_id = ${sql.placeholder('userId')} and sequence > ${sql.placeholder('after')}
+        order by sequence limit ${sql.raw(`${CHANGES_PER_PAGE + 1}`)}
+      ) as page`,
     )
-    .orderBy(sequence)
-    .limit(CHANGES_PER_PAGE + 1)
     .prepare('changed_after'),
 );
 
@@ -23,5 +33,6 @@ export async function listChanges(
   cursor: string | null,
 ): Promise<ChangesPage> {
   const from = readCursor(cursor, epoch);
-  return changesPage(await changedAfter(db).execute({ userId, after: from.after }), from);
+  const [page] = await changedAfter(db).execute({ userId, after: from.after });
+  return changesPage(page?.rows ?? [], from);
 }

@@ -21,7 +21,7 @@ const tile = (url: string, label: string) =>
 
 export function memoryCard(visit: Visit, memory: SharedMemory): Markup {
   const { type, caption, text, tags, takenOn, activityTitle, starred } = memory;
-  return markup`<article>${type === 'photo' && photos(visit, memory)}<div>
+  return markup`<article>${type === 'photo' && photos(visit, memory)}<div class="told">
     <p class="when"><time datetime="${takenOn}">${dateInWords(takenOn)}</time>
       <span>· ${ageOn(visit, takenOn)}</span></p>
     ${caption && markup`<h3 dir="auto">${caption}</h3>`}
@@ -71,9 +71,9 @@ export function recapCard(visit: Visit, month: string, memories: RecapSource[]):
 }
 
 function counts({ counts: { photo, voice, text } }: Recap): Markup {
-  return markup`<ul class="counts"><li><b>${photo}</b> photo ${photo === 1 ? 'memory' : 'memories'}</li>
-    <li><b>${voice}</b> voice ${voice === 1 ? 'note' : 'notes'}</li>
-    <li><b>${text}</b> written ${text === 1 ? 'memory' : 'memories'}</li></ul>`;
+  return markup`<ul class="counts"><li><b>${photo}</b> photo<br>${photo === 1 ? 'memory' : 'memories'}</li>
+    <li><b>${voice}</b> voice<br>${voice === 1 ? 'note' : 'notes'}</li>
+    <li><b>${text}</b> written<br>${text === 1 ? 'memory' : 'memories'}</li></ul>`;
 }
 
 function mosaic(visit: Visit, { coverMediaKeys }: Recap, memories: RecapSource[]) {
@@ -88,7 +88,9 @@ function mosaic(visit: Visit, { coverMediaKeys }: Recap, memories: RecapSource[]
     );
   });
   // One photo is no mosaic, and it is about to appear full size.
-  return tiles.length > 1 && markup`<div class="tiles">${tiles}</div>`;
+  if (tiles.length < 2) return undefined;
+  const inPairs = tiles.length === 2 || tiles.length === 4;
+  return markup`<div class="tiles${!inPairs && ' many'}">${tiles}</div>`;
 }
 
 function namedLine(label: string, names: (string | null | undefined)[]) {

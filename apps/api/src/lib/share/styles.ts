@@ -22,8 +22,8 @@ header p,footer{color:${SOFT_INK};margin-top:.5rem}
 h2{font-size:1.35rem;font-weight:800;margin:1.9rem .3rem .7rem}
 article,.recap{margin-bottom:.9rem;border-radius:1rem;overflow:hidden}
 article{background:#fff;box-shadow:0 2px 14px rgba(92,66,24,.1)}
-article>div,.recap{padding:.9rem}
-article>div>*+*{margin-top:.5rem}
+.told,.recap{padding:.9rem}
+.told>*+*{margin-top:.5rem}
 h3{font-size:1.15rem;line-height:1.3;font-weight:800}
 .when{font-size:.9rem;color:${SOFT_INK}}
 .when time{font-weight:700;color:${INK}}
@@ -36,15 +36,16 @@ h3{font-size:1.15rem;line-height:1.3;font-weight:800}
   background:${PAPER};font-size:.85rem}
 img{display:block;width:100%;height:auto;background:#efe6d4}
 audio{display:block;width:100%}
-article>.tiles{padding:0;margin:2px -2px -2px}
+article>.tiles{margin:2px -2px -2px}
 .tiles{display:flex;flex-wrap:wrap}
-.tiles a{position:relative;flex:1 0 33.3%;padding-top:33.3%}
+.tiles a{position:relative;width:50%;padding-top:50%}
+article>.tiles a:nth-child(odd):last-child{width:100%;padding-top:85%}
+.tiles.many a{width:33.3%;padding-top:33.3%}
 .tiles img{position:absolute;top:0;left:0;height:100%;padding:2px;object-fit:cover;background:none}
 .recap{background:${SKY}}
 .recap>*+*{margin-top:.5rem}
 .recap h3{color:${DEEP_SKY};font-size:1rem}
 .recap .tiles img{border-radius:.6rem}
-.recap .tiles a{max-width:50%}
 .counts{display:flex;list-style:none;text-align:center;font-size:.85rem;line-height:1.25}
 .counts li{flex:1}
 .counts b{display:block;font-size:1.7rem;font-weight:800}
