@@ -25,7 +25,7 @@ function defaultFolders() {
 
 async function serve(settings: Settings): Promise<void> {
   const signalled = new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
   });
   const server = await startServer(settings);
   console.log(`Parenting Activity Planner is ready at ${server.url}`);
