@@ -49,6 +49,7 @@ async function furnishedAccount() {
     'POST /auth/code': [{ body: { email: phone.email } }],
     'POST /auth/verify': [{ body: { email: phone.email, code: '000000' } }],
     'POST /auth/social': [{ body: { provider: 'google', idToken: 'a.b.c', nonce: 'n' } }],
+    'POST /auth/apple/return/[target]': [{ path: '/auth/apple/return/elsewhere' }],
     'GET /media/[key]': [
       { path: `/media/${key}` },
       { path: (await phone.mediaUrl(key)).replace(/signature=.*/, '') },

@@ -94,13 +94,18 @@ export async function* bodyChunks(request: Request, limit: number, tooLargeMessa
   if (received < declared) throw cutOff();
 }
 
-export async function readJson(request: Request): Promise<unknown> {
+export async function readText(request: Request): Promise<string> {
   const chunks = [];
   for await (const chunk of bodyChunks(request, MAX_JSON_BYTES, 'A request can be up to 256 KB')) {
     chunks.push(chunk);
   }
+  return Buffer.concat(chunks).toString();
+}
+
+export async function readJson(request: Request): Promise<unknown> {
+  const text = await readText(request);
   try {
-    return JSON.parse(Buffer.concat(chunks).toString());
+    return JSON.parse(text);
   } catch {
     throw badJson();
   }

@@ -63,6 +63,10 @@ test.each(['/_expo/static/js/web/gone.js', '/..%2fsecret', '/%'])(
   },
 );
 
+test('a backwards range gets the whole file', async () => {
+  expect((await browser.get('/sw.js', { range: 'bytes=5-1' })).bytes).toHaveLength(2000);
+});
+
 test('the server’s own paths go to its routes, with the address that a trusted proxy saw', async () => {
   for (const path of ['/api/x', '/auth/x', '/media', '/s/x']) {
     const { body } = await browser.get(path, {

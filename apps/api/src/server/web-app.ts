@@ -21,6 +21,8 @@ export function serveWebApp(folder: string) {
     },
   });
   return (request: IncomingMessage, response: ServerResponse, notFound: () => void) => {
+    // The app's files are never fetched in parts, and sirv throws on a backwards range.
+    delete request.headers.range;
     serveFile(request, response, () => {
       const isPage =
         /^\/(\?|$)/.test(request.url ?? '') || request.headers.accept?.includes('text/html');

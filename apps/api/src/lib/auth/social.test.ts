@@ -99,3 +99,19 @@ test('a forged, mangled or replayed token is refused', async () => {
   expect((await send({ ...body, idToken: 'a.b.c' })).status).toBe(401);
   expect([(await send(body)).status, (await send(body)).status]).toEqual([200, 401]);
 });
+
+test.each([
+  ['app', 'activityplanner://sign-in'],
+  ['web', '/sign-in'],
+])('Apple’s posted form is handed back to the %s', async (target, destination) => {
+  const body = new URLSearchParams({ state: 'a b', id_token: 'x.y.z', user: '{"name":"Ava"}' });
+  const reply = await fetch(`${server.url}/auth/apple/return/${target}`, {
+    method: 'POST',
+    body,
+    redirect: 'manual',
+  });
+  expect([reply.status, reply.headers.get('location')]).toEqual([
+    303,
+    `${destination}#state=a+b&id_token=x.y.z`,
+  ]);
+});
