@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import pRetry from 'p-retry';
 import { OperatorError, rootCause } from '../operator-error';
 import type { Settings } from '../settings';
 import type { MediaStore } from './store';
@@ -36,8 +37,12 @@ export async function openS3Store({
   return {
     async put(Key, localPath) {
       const { size: ContentLength } = await stat(localPath);
-      const Body = createReadStream(localPath);
-      await client.putObject({ Bucket, Key, Body, ContentLength }).finally(() => Body.destroy());
+      function send() {
+        const Body = createReadStream(localPath);
+        return client.putObject({ Bucket, Key, Body, ContentLength }).finally(() => Body.destroy());
+      }
+      // The client retries everything but a stream, which it can't rewind.
+      await pRetry(send, { retries: 2, minTimeout: 250 });
     },
     async read(Key, range) {
       try {

@@ -97,11 +97,12 @@ export async function startSeaweed() {
 
   async function takesFiles(): Promise<boolean> {
     await Promise.allSettled([client.createBucket({ Bucket })]);
-    const probe = { Bucket, Key: 'probe' };
-    const written = client
-      .putObject({ ...probe, Body: Buffer.alloc(100_000) })
-      .then(() => client.deleteObject(probe));
-    return (await Promise.allSettled([written]))[0].status === 'fulfilled';
+    // Several at once: for its first 20 seconds it has one volume, and fails writes that need more.
+    const probes = [...'abcdef'].map(async (Key) => {
+      await client.putObject({ Bucket, Key, Body: Buffer.alloc(100_000) });
+      await client.deleteObject({ Bucket, Key });
+    });
+    return (await Promise.allSettled(probes)).every(({ status }) => status === 'fulfilled');
   }
   async function begin() {
     const program = launch(
