@@ -4,13 +4,13 @@ import { media } from '@planner/db';
 import type { MediaVariant } from '@planner/shared';
 import { notFound } from '@planner/shared/backend';
 import { and, eq } from 'drizzle-orm';
-import { parse as parseRange } from 'range-parser';
+import parseRange from 'range-parser';
 import { LENGTH_HEADER } from '../http';
 import type { Storage } from '../services';
 import { fileName } from './store';
 
-/** range-parser’s code for a range that lies beyond the file. */
-const UNSATISFIABLE = 2;
+// range-parser's answers for a range beyond the file, and for no usable range.
+const [UNSATISFIABLE, MALFORMED] = [-1, -2] as const;
 
 export interface MediaAddress {
   userId: string;
@@ -36,13 +36,14 @@ export async function serveMedia(
   const headers = new Headers(extraHeaders);
   headers.set('accept-ranges', 'bytes');
 
-  const { code, type, ranges } = parseRange(size, request.headers.get('range') ?? '');
-  if (code === UNSATISFIABLE && ranges.length === 0) {
+  const ranges = parseRange(size, request.headers.get('range') ?? '');
+  if (ranges === UNSATISFIABLE) {
     headers.set('content-range', `bytes */${size}`);
     return new Response(null, { status: 416, headers });
   }
   // A malformed or many-part range may be ignored, and gets the whole file.
-  const range = type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
+  const range =
+    ranges !== MALFORMED && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
   const stream = await store.read(fileName(file.fileId, variant), range);
   if (!stream) throw notFound();
   headers.set('content-type', variant === 'original' ? file.contentType : 'image/jpeg');
