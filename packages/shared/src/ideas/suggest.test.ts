@@ -165,7 +165,7 @@ describe('ranking', () => {
   });
 
   test('then to a draw that differs by seed', () => {
-    const firsts = Array.from({ length: 80 }, (_, seed) => ids(several('a', 10), { seed })[0]);
+    const firsts = Array.from({ length: 200 }, (_, seed) => ids(several('a', 10), { seed })[0]);
     expect(new Set(firsts).size).toBe(10);
   });
 

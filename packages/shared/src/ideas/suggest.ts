@@ -105,5 +105,5 @@ function costliestChoices(
   const soleBlocks = blocks.filter((choices) => choices.length === 1);
   const choices = (soleBlocks.length > 0 ? soleBlocks : blocks).flat();
   const cost = (choice: Choice) => choices.filter((other) => other === choice).length;
-  return [...new Set(choices)].sort((a, b) => cost(b) - cost(a));
+  return [...new Set(choices)].sort((a, b) => cost(b) - cost(a) || a.localeCompare(b));
 }

@@ -1,0 +1,4 @@
+declare module '*.catalogue' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,46 @@
+import Svg, { Path } from 'react-native-svg';
+import type { Colour } from '@/theme/tokens';
+import { usePalette } from '@/theme/useTheme';
+
+const PATHS = {
+  back: 'M15 5l-7 7 7 7',
+  forward: 'M9 5l7 7-7 7',
+  down: 'M6 9l6 6 6-6',
+  up: 'M6 15l6-6 6 6',
+  close: 'M6 6l12 12M18 6L6 18',
+  plus: 'M12 5v14M5 12h14',
+  check: 'M5 12.5l4.5 4.5L19 7.5',
+  refresh: 'M19.5 13.5A7.6 7.6 0 1 1 18 7l2 2.5M20 4.5v5h-5',
+  swap: 'M4 8h15l-4-4M20 16H5l4 4',
+  hide: 'M12 4a8 8 0 1 0 0 16 8 8 0 0 0 0-16M6.5 6.5l11 11',
+  heart:
+    'M12 20C6 16 3.5 12.7 3.5 9.3A4.5 4.5 0 0 1 12 7.2a4.5 4.5 0 0 1 8.5 2.1C20.5 12.7 18 16 12 20z',
+  search: 'M10.5 4a6.5 6.5 0 1 0 0 13 6.5 6.5 0 0 0 0-13M15.5 15.5L20 20',
+  filter: 'M4 7h16M7 12h10M10 17h4',
+  edit: 'M4 20l1-4.5L16 4.5 19.5 8l-11 11zM13.5 7l3.5 3.5',
+} as const;
+
+export type IconName = keyof typeof PATHS;
+
+interface IconProps {
+  name: IconName;
+  colour?: Colour;
+  size?: number;
+  filled?: boolean;
+}
+
+export function Icon({ name, colour = 'ink', size = 22, filled }: IconProps) {
+  const paint = usePalette()[colour];
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
+      <Path
+        d={PATHS[name]}
+        stroke={paint}
+        fill={filled ? paint : 'none'}
+        strokeWidth={2.4}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

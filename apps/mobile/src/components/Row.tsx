@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { size, space, type Tone } from '@/theme/tokens';
+import { usePalette } from '@/theme/useTheme';
+import { useSinglePress } from './Button';
+import { Icon } from './Icon';
+import { PictureTile } from './Picture';
+import { Stack } from './Stack';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { attempt } from './toast';
+
+interface RowProps {
+  title: string;
+  /** The row's present value, or a line about it. */
+  detail?: string;
+  picture?: string;
+  tone?: Tone;
+  onPress?(): unknown;
+  trailing?: ReactNode;
+}
+
+export function Row({ title, detail, picture, tone, onPress, trailing }: RowProps) {
+  const { press } = useSinglePress(() => onPress?.());
+  const content = (
+    <>
+      {picture && <PictureTile name={picture} tone={tone} size={40} />}
+      <Stack grow style={styles.words}>
+        <Text variant="label">{title}</Text>
+        {detail ? (
+          <Text variant="small" colour="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {trailing ?? (onPress && <Icon name="forward" colour="muted" size={18} />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Tappable onPress={press} style={styles.row}>
+      {content}
+    </Tappable>
+  );
+}
+
+type SwitchRowProps = Omit<RowProps, 'onPress' | 'trailing'> & {
+  value: boolean;
+  onChange(value: boolean): unknown;
+};
+
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
+  const palette = usePalette();
+  const toggle = (
+    <Switch
+      aria-label={row.title}
+      value={value}
+      onValueChange={(next) => attempt(() => onChange(next))}
+      trackColor={{ false: palette.outline, true: palette.leaf }}
+      thumbColor={palette.card}
+      {...{ activeThumbColor: palette.card }}
+      style={styles.toggle}
+    />
+  );
+  return <Row {...row} trailing={toggle} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.button,
+    paddingVertical: space.md,
+  },
+  words: { gap: 1 },
+  toggle: { height: 30, width: 52 },
+});

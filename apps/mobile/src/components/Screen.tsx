@@ -1,0 +1,129 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type FlatListProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/theme/tokens';
+import { themedStyles } from '@/theme/useTheme';
+import { IconButton } from './Button';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface FrameProps {
+  title?: string;
+  subtitle?: string;
+  /** Icon buttons, for the top right. */
+  actions?: ReactNode;
+  /** The main action. It stays low, within reach of a thumb. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Whether this screen sits on another in the stack. A tab never does. */
+function useGoBack(): (() => void) | null {
+  const navigation = useContext(NavigationContext);
+  const stacked = navigation?.getState().type === 'stack' && navigation.canGoBack();
+  return stacked ? () => navigation.goBack() : null;
+}
+
+function Frame({ title, subtitle, actions, footer, children }: FrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const inTabs = useContext(NavigationContext)?.getState().type === 'tab';
+  const paddingBottom = inTabs ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior={Platform.OS === 'web' ? undefined : 'padding'}
+      style={styles.ground}
+    >
+      <View style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>
+        {(title || goBack || actions) && (
+          <View style={styles.header}>
+            {goBack && <IconButton icon="back" label="Back" onPress={goBack} />}
+            <Stack grow style={styles.titles}>
+              {title ? (
+                <Text variant={goBack ? 'heading' : 'title'} aria-level={1} numberOfLines={2}>
+                  {title}
+                </Text>
+              ) : null}
+              {subtitle ? (
+                <Text variant="small" colour="muted" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Stack>
+            {actions}
+          </View>
+        )}
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Screen({ children, ...frame }: FrameProps) {
+  const styles = useStyles();
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        tabIndex={0}
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+/** A screen whose body is a virtualised list. `children` scroll with it, above the first item. */
+export function ListScreen<Item>({
+  children,
+  list,
+  ...frame
+}: FrameProps & { list: FlatListProps<Item> }) {
+  const styles = useStyles();
+  return (
+    <Frame {...frame}>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={8}
+        windowSize={5}
+        contentContainerStyle={[styles.content, styles.list]}
+        ListHeaderComponent={<Stack>{children}</Stack>}
+        {...list}
+      />
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  ground: { flex: 1, backgroundColor: palette.ground },
+  column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+  },
+  titles: { gap: 0 },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
+  list: { gap: space.md },
+  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
+}));

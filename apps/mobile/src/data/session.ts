@@ -1,0 +1,119 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { mediaFolderOf, type MediaFolder } from '@/device/mediaFolder';
+import { serverAddress } from '@/device/serverAddress';
+import { becomeSoleInstance } from '@/device/soleInstance';
+import { openSqliteFile } from '@/device/sqlite';
+import { vault } from '@/device/vault';
+import { createApi, type Api } from './api';
+import { openDatabase, type Database } from './database';
+import { mirrorSettled, startMirror } from './mirror';
+import { startSyncLoop, type SyncLoop } from './sync/loop';
+import { noteNewSignIn } from './sync/round';
+
+const SIGN_IN_KEY = 'sign-in';
+// Long enough for a new phone to fetch its children, which decides the first screen.
+const FIRST_SYNC_PATIENCE_MS = 4000;
+
+interface SignIn {
+  accountId: string;
+  email: string;
+  token: string;
+}
+
+export interface Session {
+  accountId: string;
+  email: string;
+  database: Database;
+  media: MediaFolder;
+  api: Api;
+  sync: SyncLoop;
+}
+
+type SessionState =
+  | { status: 'starting' | 'waiting-for-other-tab' }
+  | { status: 'broken'; message: string }
+  | { status: 'signed-out'; lapsedEmail?: string }
+  | { status: 'signed-in'; session: Session };
+
+export const useSessionState = create<SessionState>(() => ({ status: 'starting' }));
+const enter = (state: SessionState) => useSessionState.setState(state, true);
+
+/** For the routes that need no sign-in. */
+export const publicApi = createApi({ baseURL: serverAddress });
+
+export const databaseNameOf = (accountId: string) => `${accountId}.db`;
+
+let open: { session: Session; stopMirror(): void } | null = null;
+
+/** The signed-in account's store and server. Only signed-in screens exist to call it. */
+export function currentSession(): Session {
+  if (!open) throw new Error('You are signed out.');
+  return open.session;
+}
+
+async function openSession(
+  { accountId, email, token }: SignIn,
+  isNewSignIn: boolean,
+): Promise<void> {
+  const database = await openDatabase(await openSqliteFile(databaseNameOf(accountId)), randomUUID);
+  if (isNewSignIn) await noteNewSignIn(database);
+  const stopMirror = await startMirror(database);
+  const media = mediaFolderOf(accountId);
+  const api: Api = createApi({
+    baseURL: serverAddress,
+    token,
+    // A late 401 for an earlier sign-in must not end the present one.
+    onSignedOut: () => void (open?.session.api === api && endSession(email)),
+  });
+  const session = {
+    accountId,
+    email,
+    database,
+    media,
+    api,
+    sync: startSyncLoop({ database, api, media }),
+  };
+  open = { session, stopMirror };
+  if (isNewSignIn) {
+    await Promise.race([
+      session.sync.syncNow(),
+      new Promise((wake) => setTimeout(wake, FIRST_SYNC_PATIENCE_MS)),
+    ]);
+    await mirrorSettled();
+  }
+  if (open?.session === session) enter({ status: 'signed-in', session });
+}
+
+export async function resumeSession(): Promise<void> {
+  try {
+    await becomeSoleInstance(() => enter({ status: 'waiting-for-other-tab' }));
+    const saved = await vault.read(SIGN_IN_KEY);
+    if (saved) await openSession(JSON.parse(saved) as SignIn, false);
+    else enter({ status: 'signed-out' });
+  } catch (error) {
+    enter({ status: 'broken', message: error instanceof Error ? error.message : String(error) });
+  }
+}
+
+export async function beginSession(token: string): Promise<void> {
+  const { id, email } = await createApi({ baseURL: serverAddress, token }).getUser();
+  const signIn = { accountId: id, email, token };
+  await openSession(signIn, true);
+  if (open) await vault.write(SIGN_IN_KEY, JSON.stringify(signIn));
+}
+
+/** The account's database stays on the phone, so that its queue goes on at its next sign-in. */
+export async function endSession(lapsedEmail?: string): Promise<void> {
+  if (!open) return;
+  const { session, stopMirror } = open;
+  open = null;
+  session.sync.stop();
+  stopMirror();
+  enter({ status: 'signed-out', lapsedEmail });
+  await vault.remove(SIGN_IN_KEY);
+  await session.database.close();
+}
+
+export const useAccountEmail = () =>
+  useSessionState((state) => (state.status === 'signed-in' ? state.session.email : ''));

@@ -1,0 +1,56 @@
+import { RECORD_KINDS, type ChangesPage } from '@planner/shared';
+import { and, inArray } from 'drizzle-orm';
+import type { Transaction } from '../database';
+import { readValue, writeValue } from '../keyValues';
+import { putRows, rowFromServer, type RowInput } from '../rows';
+import { outbox, records } from '../schema';
+import type { SyncContext } from './push';
+import { doubtEverything, reconcileWithRestored, resendUnconfirmed } from './restoredServer';
+import { settle } from './settle';
+
+const CURSOR = 'sync.cursor';
+const RECOVERING = 'sync.recovering';
+
+export async function pull({ database, api }: SyncContext): Promise<void> {
+  let cursor = await database.read((sql) => readValue<string>(sql, CURSOR));
+  let page: ChangesPage;
+  do {
+    page = await api.changesAfter(cursor);
+    const arrived = page;
+    if (page.cursor !== cursor || page.reset)
+      await database.write((transaction) => applyPage(transaction, arrived));
+    cursor = page.cursor;
+  } while (page.hasMore);
+}
+
+async function applyPage(transaction: Transaction, page: ChangesPage): Promise<void> {
+  const { sql } = transaction;
+  if (page.reset) await doubtEverything(transaction);
+  const recovering = page.reset || (await readValue<boolean>(sql, RECOVERING));
+
+  const ids = page.changes.map(({ record }) => record.id);
+  const inPage = and(inArray(records.kind, RECORD_KINDS), inArray(records.id, ids));
+  const known = new Map(
+    (await sql.select().from(records).where(inPage)).map((row) => [row.id, row]),
+  );
+  const queued = await sql
+    .select({ id: outbox.recordId })
+    .from(outbox)
+    .where(inArray(outbox.recordId, ids));
+  const hasQueuedWrites = new Set(queued.map(({ id }) => id));
+
+  const rows: RowInput[] = [];
+  for (const { kind, record } of page.changes) {
+    const row = known.get(record.id);
+    if (record.purged) await settle(transaction, kind, record);
+    else if (row?.unconfirmed) await reconcileWithRestored(transaction, row, record);
+    // The reply to a queued write brings its record up to date, and says whether it was applied.
+    else if (hasQueuedWrites.has(record.id)) continue;
+    else if (record.revision !== row?.revision) rows.push(rowFromServer(kind, record));
+  }
+  await putRows(transaction, rows);
+
+  if (recovering && !page.hasMore) await resendUnconfirmed(transaction);
+  if (recovering) await writeValue(sql, RECOVERING, page.hasMore);
+  await writeValue(sql, CURSOR, page.cursor);
+}

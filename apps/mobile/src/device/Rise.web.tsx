@@ -1,0 +1,13 @@
+import type { RiseProps } from './Rise';
+
+const FROM = { transform: 'translateY(14px)', offset: 0 };
+
+/** The browser's own animations do this job without Reanimated's weight. */
+export function Rise({ order, children }: RiseProps) {
+  function animateOnce(element: HTMLDivElement | null) {
+    if (!element || element.dataset.risen || matchMedia('(prefers-reduced-motion)').matches) return;
+    element.dataset.risen = 'true';
+    element.animate([FROM], { duration: 200 + order * 50, easing: 'ease-out' });
+  }
+  return <div ref={animateOnce}>{children}</div>;
+}

@@ -1,0 +1,29 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+
+export interface SqliteFile {
+  /** Runs statements that take no values and give no rows. */
+  execute(statements: string): Promise<void>;
+  query(statement: string, values: unknown[]): Promise<unknown[][]>;
+  close(): Promise<void>;
+}
+
+export async function openSqliteFile(name: string): Promise<SqliteFile> {
+  const database = await openDatabaseAsync(name);
+  return {
+    execute: (statements) => database.execAsync(statements),
+    async query(source, values) {
+      const statement = await database.prepareAsync(source);
+      try {
+        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(
+          values as SQLiteBindValue[],
+        );
+        return await result.getAllAsync();
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
+    close: () => database.closeAsync(),
+  };
+}
+
+export const deleteSqliteFile = (name: string) => deleteDatabaseAsync(name);

@@ -1,0 +1,19 @@
+import { RowCard } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { useAccountEmail } from '@/data/session';
+import { SubscriptionRow } from '../billing/SubscriptionRow';
+import { signOut } from './signOut';
+
+export function AccountSettings() {
+  const email = useAccountEmail();
+  return (
+    <Section title="Account">
+      <RowCard>
+        <Row picture="✉️" title="Signed in as" detail={email} />
+        <SubscriptionRow />
+        <Row picture="🚪" tone="sun" title="Sign out" onPress={signOut} />
+      </RowCard>
+    </Section>
+  );
+}

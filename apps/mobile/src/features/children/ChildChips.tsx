@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { Chip, Shelf } from '@/components/Chip';
+import { Inline } from '@/components/Stack';
+import { AVATAR_PICTURES } from './labels';
+import { chosenChildId, useActiveChild, useChildren } from './useChildren';
+
+/** Switches the child that every screen is about. */
+export function ChildChips({ canAdd }: { canAdd?: boolean }) {
+  const navigation = useNavigation();
+  const children = useChildren();
+  const active = useActiveChild();
+  if (!canAdd && children.length < 2) return null;
+  return (
+    <Shelf>
+      <Inline gap="sm" role="radiogroup" aria-label="Child">
+        {children.map(({ id, name, avatar }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            picture={AVATAR_PICTURES[avatar]}
+            selected={id === active?.id}
+            onPress={() => chosenChildId.set(id)}
+          />
+        ))}
+      </Inline>
+      {canAdd && (
+        <Chip
+          label="Add"
+          aria-label="Add a child"
+          icon="plus"
+          onPress={() => navigation.navigate('AddChild')}
+        />
+      )}
+    </Shelf>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  capitalise,
+  interestTagFor,
+  type Allergen,
+  type Avatar,
+  type Interest,
+  type Skill,
+} from '@planner/shared';
+
+export const AVATAR_PICTURES: Record<Avatar, string> = {
+  fox: '🦊',
+  bear: '🐻',
+  rabbit: '🐰',
+  panda: '🐼',
+  lion: '🦁',
+  frog: '🐸',
+  koala: '🐨',
+  penguin: '🐧',
+  owl: '🦉',
+  whale: '🐳',
+};
+
+const INTEREST_PICTURES: Record<Interest, string> = {
+  animals: '🐶',
+  art: '🎨',
+  balls: '⚽',
+  building: '🧱',
+  dinosaurs: '🦕',
+  food: '🍓',
+  movement: '👟',
+  music: '🥁',
+  nature: '🌿',
+  numbers: '🔢',
+  people: '👋',
+  pretend: '👑',
+  puzzles: '🧩',
+  sensory: '🖐️',
+  space: '🚀',
+  stories: '📖',
+  vehicles: '🚜',
+  water: '💧',
+};
+
+/** For an interest from the chips or a typed one. */
+export function interestPicture(interest: string): string {
+  const tag = interestTagFor(interest);
+  return tag ? INTEREST_PICTURES[tag] : '⭐';
+}
+
+export const allergenLabel = (allergen: Allergen) =>
+  allergen === 'nuts' ? 'Tree nuts' : capitalise(allergen);
+
+export const SKILL_LABELS: Record<Skill, string> = {
+  sitting: 'Sitting',
+  crawling: 'Crawling',
+  standing: 'Standing',
+  walking: 'Walking',
+  jumping: 'Jumping',
+  talking: 'Talking',
+};

@@ -1,0 +1,103 @@
+import {
+  ageInWords,
+  capitalise,
+  isSameMoment,
+  monthsInWords,
+  playAge,
+  playMomentAt,
+  reasonFor,
+  seasonOn,
+  usesCorrectedAge,
+} from '@planner/shared';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { Empty } from '@/components/States';
+import { Text } from '@/components/Text';
+import { attempt } from '@/components/toast';
+import { useLocalTime } from '@/components/useLocalTime';
+import { Rise } from '@/device/Rise';
+import type { Library } from '../activities/useLibrary';
+import type { Child } from '../children/useChildren';
+import { useLatitude, useWeather } from './conditions';
+import {
+  cardsOf,
+  drawIdeas,
+  ensureIdeas,
+  hideIdea,
+  NO_NARROWING,
+  swapIdea,
+  useDrawState,
+} from './drawIdeas';
+import { useLatestSet } from './history';
+import { IdeaCard } from './IdeaCard';
+import { IdeaControls, LoosenNotice } from './IdeaControls';
+import { LocationNotice } from './LocationNotice';
+import { momentLabel } from './momentLabel';
+
+export function IdeasView({ child, library }: { child: Child; library: Library }) {
+  const navigation = useNavigation();
+  const localTime = useLocalTime();
+  const weather = useWeather();
+  const latitude = useLatitude();
+  const set = useLatestSet(child.id);
+  const narrow = useDrawState((state) => state.narrow);
+
+  const ensure = useEffectEvent(() => void attempt(() => ensureIdeas(child, library)));
+  useLayoutEffect(() => ensure(), [weather, latitude]);
+  useEffect(() => () => useDrawState.setState(NO_NARROWING), []);
+
+  const now = playMomentAt(localTime);
+  const cards = set ? cardsOf(set, child, library, narrow) : [];
+  const age = playAge(child, set ? playMomentAt(set.localTime).date : now.date);
+  const ageLabel = usesCorrectedAge(child, now.date)
+    ? `${monthsInWords(playAge(child, now.date))}, corrected`
+    : ageInWords(child.birthDate, now.date);
+  const redraw = () => drawIdeas(child, library);
+
+  return (
+    <Screen
+      title={`For ${child.name} ${now.date > localTime.slice(0, 10) ? 'tomorrow' : 'today'}`}
+      subtitle={`${capitalise(momentLabel(localTime, localTime))} · ${seasonOn(now.date, latitude)} · ${ageLabel}`}
+      footer={<Button icon="refresh" label="Refresh" onPress={() => void attempt(redraw)} />}
+    >
+      <IdeaControls weather={weather} redraw={redraw} />
+      {set && cards.length > 0 && !isSameMoment(playMomentAt(set.localTime), now) && (
+        <Notice
+          picture="🕰️"
+          text={`These were for ${momentLabel(set.localTime, localTime)}. Refresh for ideas that suit ${momentLabel(localTime, localTime)}.`}
+        />
+      )}
+      <LoosenNotice child={child} redraw={redraw} />
+      {set && (
+        <Stack>
+          {cards.map((activity, order) => (
+            <Rise key={activity.id} order={order}>
+              <IdeaCard
+                activity={activity}
+                set={set}
+                reason={reasonFor(activity, { ...child, age, season: set.season })}
+                onSwap={() => void attempt(() => swapIdea(child, library, set, activity.id))}
+                onHide={() => hideIdea(child, library, set, activity)}
+              />
+            </Rise>
+          ))}
+        </Stack>
+      )}
+      {cards.length === 0 && <Empty picture="🧺" title="No ideas fit all of that" />}
+      {!weather && (
+        <Text variant="small" colour="muted" centred>
+          Tap the weather above and we’ll add outdoor ideas when it suits.
+        </Text>
+      )}
+      <LocationNotice
+        onChooseInSettings={() =>
+          navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Settings' }))
+        }
+      />
+    </Screen>
+  );
+}

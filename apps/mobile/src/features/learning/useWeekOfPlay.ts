@@ -1,0 +1,57 @@
+import {
+  daysAfter,
+  LEARNING_AREAS,
+  seededDraw,
+  suggest,
+  type Activity,
+  type LearningArea,
+} from '@planner/shared';
+import { useCallback, useMemo } from 'react';
+import { useLocalTime } from '@/components/useLocalTime';
+import type { Sql } from '@/data/database';
+import { useLiveQuery } from '@/data/useLiveQuery';
+import { lookUp, type Library } from '../activities/useLibrary';
+import { profileOf, type Child } from '../children/useChildren';
+import { useLatitude, useWeather } from '../ideas/conditions';
+import { activitiesDone, MEMORIES } from './doneActivities';
+
+interface WeekOfPlay {
+  touched: ReadonlySet<LearningArea>;
+  offer?: { area: LearningArea; activity: Activity };
+}
+
+/** The areas that the last seven days of "We did this" touched, and an idea from one that they missed. */
+export function useWeekOfPlay(child: Child, library: Library): WeekOfPlay | null {
+  const thisHour = `${useLocalTime().slice(0, 13)}:00`;
+  const today = thisHour.slice(0, 10);
+  const weather = useWeather();
+  const latitude = useLatitude();
+  const query = useCallback(
+    (sql: Sql) => activitiesDone(sql, child.id, daysAfter(today, -6), daysAfter(today, 1)),
+    [child.id, today],
+  );
+  const doneIds = useLiveQuery(MEMORIES, query).data;
+
+  return useMemo(() => {
+    if (!doneIds) return null;
+    const touched = new Set(
+      lookUp(library, doneIds).flatMap((activity) => activity.learningAreas ?? []),
+    );
+    const conditions = {
+      child: profileOf(child),
+      localTime: thisHour,
+      latitude,
+      weather,
+      history: [],
+      seed: seededDraw(0, today),
+    };
+    for (const area of LEARNING_AREAS.filter((one) => !touched.has(one))) {
+      const activities = library.catalogue.activities.filter(
+        ({ learningAreas }) => learningAreas?.[0] === area,
+      );
+      const [activity] = lookUp(library, suggest({ ...conditions, activities }).activityIds);
+      if (activity) return { touched, offer: { area, activity } };
+    }
+    return { touched };
+  }, [doneIds, library, child, thisHour, today, latitude, weather]);
+}

@@ -1,0 +1,88 @@
+import { plural, type Activity } from '@planner/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { ListScreen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { Empty } from '@/components/States';
+import { ActivityCard } from '@/features/activities/ActivityLink';
+import { FilterBar } from '@/features/activities/FilterBar';
+import { DEFAULT_FILTERS } from '@/features/activities/filters';
+import { useBrowseResults } from '@/features/activities/useBrowseResults';
+import type { Library } from '@/features/activities/useLibrary';
+import { WithLibrary } from '@/features/activities/WithLibrary';
+import { useActiveChild } from '@/features/children/useChildren';
+
+const renderItem = ({ item }: { item: Activity }) => <ActivityCard activity={item} />;
+
+function Browse({ library }: { library: Library }) {
+  const navigation = useNavigation();
+  const child = useActiveChild();
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const { shown, lockedCount } = useBrowseResults(library, query, filters);
+  const forChild = child && filters.age === 'child' && !filters.favourites && !filters.mine;
+
+  const locked = (
+    <Notice
+      picture="🪁"
+      tone="plum"
+      title={`${plural(lockedCount, 'more activity', 'more activities')}`}
+      text="A trial or a plan opens the whole catalogue."
+    >
+      <Button
+        compact
+        label="See them all"
+        onPress={() => navigation.navigate('Paywall', { feature: 'browse' })}
+      />
+    </Notice>
+  );
+  const noMatches = (
+    <Empty picture="🔍" title="No matches — loosen a filter">
+      <Button
+        compact
+        kind="secondary"
+        label="Clear all filters"
+        onPress={() => setFilters({ ...DEFAULT_FILTERS, age: child ? 'any' : 'child' })}
+      />
+    </Empty>
+  );
+
+  return (
+    <ListScreen
+      title="Browse"
+      subtitle={
+        plural(shown.length + lockedCount, 'activity', 'activities') +
+        (forChild ? ` for ${child.name}’s age` : '')
+      }
+      actions={
+        <Button
+          compact
+          kind="secondary"
+          icon="plus"
+          label="Create"
+          aria-label="Create your own activity"
+          onPress={() => navigation.navigate('NewActivity')}
+        />
+      }
+      list={{
+        data: shown,
+        renderItem,
+        ListEmptyComponent: lockedCount > 0 ? null : noMatches,
+        ListFooterComponent: lockedCount > 0 ? locked : null,
+      }}
+    >
+      <SearchField
+        label="Search activities"
+        placeholder="Search: socks, bath, rhyme…"
+        onSearch={setQuery}
+      />
+      <FilterBar filters={filters} onChange={setFilters} childName={child?.name} />
+    </ListScreen>
+  );
+}
+
+export const BrowseScreen = () => (
+  <WithLibrary>{(library) => <Browse library={library} />}</WithLibrary>
+);
