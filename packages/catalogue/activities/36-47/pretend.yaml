@@ -339,7 +339,7 @@
     - Let the manager choose a spot in the room for each, and show them to it.
     - Ring down in the night with one last request, then let the hotel go quiet.
   say: Good evening. Have you a room for somebody who snores?
-  easier: Have two guests, who want somewhere soft and somewhere high.
+  easier: Have two guests, who want somewhere soft and somewhere quiet.
   harder: Number the rooms, and note in the book who is where for the morning call.
   why: Your child practises the idea that looking after people well does not mean giving them all the same thing.
   learningAreas: [personal, literacy, arts]

@@ -267,7 +267,7 @@
     - Walk on leaves, gravel, grass and path, stopping to hear each one.
     - Make up a word for every sound, such as scrish or thup.
     - Call out one of your words, and see if your child can run to the ground that says it.
-    - Shut your eyes while they march somewhere close, and guess what they are on.
+    - Hold their hand where two kinds of ground meet. Shut your eyes while they stamp on one, and guess which.
     - Finish by planning the quietest route to the gate.
   say: This bit says scrunkle. What does that bit say?
   easier: Roll the buggy or stamp over two surfaces, and pick the louder.

@@ -124,7 +124,7 @@
   materials: [Paper, A pencil, A small toy]
   steps:
     - Write a key with the letters a, b, d, e, g, h, m and t, and number them from one to eight.
-    - Hide the toy in a bed, a bag or a hat, or under a mat.
+    - Hide the toy in a bed, a cloth bag or a hat, or under a mat.
     - Write that word as three numbers, with an empty box under each.
     - Your child looks up each number and copies its letter into the box.
     - They say the sounds, run them together and dash off to search.
