@@ -12,13 +12,13 @@ export function EmailStep({ email, onSent }: { email: string; onSent(email: stri
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email },
   });
-  const { press } = useSinglePress(() => send());
   const send = handleSubmit((values) =>
     publicApi.requestCode(values.email).then(
       () => onSent(values.email),
       (error) => setError('email', { message: messageOf(error) }),
     ),
   );
+  const { press } = useSinglePress(send);
   return (
     <Stack>
       <FormText
@@ -43,13 +43,13 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
     resolver: zodResolver(codeVerificationSchema),
     defaultValues: { email, code: '' },
   });
-  const { press } = useSinglePress(() => signIn());
   const signIn = handleSubmit(({ code }) =>
     publicApi
       .verifyCode(email, code)
       .then(({ token }) => beginSession(token))
       .catch((error) => setError('code', { message: messageOf(error) })),
   );
+  const { press } = useSinglePress(signIn);
   const resend = () =>
     publicApi.requestCode(email).then(() => showToast('A new code is on its way'));
   return (

@@ -24,7 +24,7 @@ const WHY_IT_OPENED: Record<GatedFeature, string> = {
 const BENEFITS = [
   { picture: '☀️', text: 'Ideas for their exact age, every day' },
   { picture: '🧩', text: 'The whole catalogue, plus your own' },
-  { picture: '📸', text: 'A journal that relatives can follow' },
+  { picture: '📸', text: 'A journal of what you did together' },
 ];
 
 const Words = (props: TextProps) => <Text style={styles.words} {...props} />;
@@ -88,7 +88,7 @@ export function Paywall({ feature, onUnlocked }: { feature?: GatedFeature; onUnl
             ))}
           <Words variant="small" centred>
             This app takes no payment. Whoever runs your server switches the family plan on; then
-            tap Restore purchases. Your memories are always yours to view and export.
+            tap Restore purchases. Your memories are always yours to view.
           </Words>
         </Stack>
       </ScrollView>

@@ -5,6 +5,7 @@ import {
   suggest,
   type Activity,
   type LearningArea,
+  type SuggestInput,
 } from '@planner/shared';
 import { useCallback, useMemo } from 'react';
 import { useLocalTime } from '@/components/useLocalTime';
@@ -34,24 +35,25 @@ export function useWeekOfPlay(child: Child, library: Library): WeekOfPlay | null
 
   return useMemo(() => {
     if (!doneIds) return null;
-    const touched = new Set(
-      lookUp(library, doneIds).flatMap((activity) => activity.learningAreas ?? []),
+    const conditions = { child: profileOf(child), localTime: thisHour, latitude, weather };
+    return summarise(library, doneIds, conditions);
+  }, [doneIds, library, child, thisHour, latitude, weather]);
+}
+
+type Conditions = Pick<SuggestInput, 'child' | 'localTime' | 'latitude' | 'weather'>;
+
+function summarise(library: Library, doneIds: string[], conditions: Conditions): WeekOfPlay {
+  const touched = new Set(lookUp(library, doneIds).flatMap((done) => done.learningAreas ?? []));
+  const seed = seededDraw(0, conditions.localTime.slice(0, 10));
+  for (const area of LEARNING_AREAS.filter((one) => !touched.has(one))) {
+    const activities = library.catalogue.activities.filter(
+      ({ learningAreas }) => learningAreas?.[0] === area,
     );
-    const conditions = {
-      child: profileOf(child),
-      localTime: thisHour,
-      latitude,
-      weather,
-      history: [],
-      seed: seededDraw(0, today),
-    };
-    for (const area of LEARNING_AREAS.filter((one) => !touched.has(one))) {
-      const activities = library.catalogue.activities.filter(
-        ({ learningAreas }) => learningAreas?.[0] === area,
-      );
-      const [activity] = lookUp(library, suggest({ ...conditions, activities }).activityIds);
-      if (activity) return { touched, offer: { area, activity } };
-    }
-    return { touched };
-  }, [doneIds, library, child, thisHour, today, latitude, weather]);
+    const [activity] = lookUp(
+      library,
+      suggest({ ...conditions, activities, history: [], seed }).activityIds,
+    );
+    if (activity) return { touched, offer: { area, activity } };
+  }
+  return { touched };
 }
