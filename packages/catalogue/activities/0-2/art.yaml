@@ -51,7 +51,7 @@
   keywords: [shadows, watching, dark evenings]
   materials: [A table lamp]
   steps:
-    - Dim the room and sit close to a pale wall, with the lamp behind you and your baby in one arm.
+    - Dim the room and sit close to a pale wall, with your baby in one arm and the lamp behind you, off to your free side.
     - Raise your free hand until its shadow falls in front of them.
     - Flap your fingers to catch their eye, then let the bird sit still.
     - Fly it a short way, slowly enough for their gaze to keep up, and perch again.

@@ -51,7 +51,7 @@
   keywords: [choosing, colours, getting dressed]
   materials: [Two baby tops or sleepsuits that look very different]
   steps:
-    - Show your baby one top and describe it in two words, then do the same with the other.
+    - With your baby lying on the floor, show them one top and describe it in two words, then do the same with the other.
     - Hold both up, shoulder width apart, and keep your own eyes on their face.
     - See which gets the longer look, or a swipe.
     - Swap hands to check that it is the top that they like, and not the side.
@@ -90,7 +90,7 @@
     - Sit them on your lap and tap the bottle to draw their eyes.
     - Tip in a few drops of squash, and watch the cloud sink and unroll.
     - Wait until it has faded before you add more.
-    - Screw the lid on tightly and turn the bottle over, so that the colour spreads right through.
+    - Lay your baby on the floor, screw the lid on tightly and turn the bottle over for them to see, so that the colour spreads right through.
   say: Here comes the purple. It's curling down, so slowly.
   easier: Colour all the water first, and just tilt the closed bottle for them to see.
   harder: Keep the lid end in your fist and let them pat the side to make it slosh.

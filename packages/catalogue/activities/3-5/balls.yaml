@@ -15,7 +15,7 @@
   seasons: []
   interestTags: [balls, movement]
   keywords: [batting, reaching, aim]
-  materials: [A pair of short bright socks]
+  materials: [A pair of short bright adult socks]
   steps:
     - Ball up one sock and push it into the toe of the other.
     - Hold it by the cuff above your baby's chest as they lie on the floor, low enough for a bent arm to reach.

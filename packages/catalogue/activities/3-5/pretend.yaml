@@ -50,9 +50,9 @@
   seasons: []
   interestTags: [pretend, people]
   keywords: [hats, dressing up, recognising]
-  materials: [A hat, A plastic colander]
+  materials: [A hat with no ties or bobble, A plastic colander]
   steps:
-    - Show your baby the hat, and put it on slowly while they watch.
+    - Lay your baby on the floor, show them the hat, and put it on slowly while they watch.
     - Stay quiet through the stare. They may look from your eyes to the hat and back.
     - Speak in your everyday voice, and see their face ease.
     - Lift it off with a bow, then try the colander.

@@ -53,7 +53,7 @@
   materials: [Three large broccoli florets already cooked soft and cooled]
   steps:
     - Check that each stalk squashes between your finger and thumb, and is longer than your baby's fist.
-    - With your baby in their high chair, stand one tree up for them to grab.
+    - With your baby strapped upright in their high chair, stand one tree up for them to grab.
     - Take one yourself. Stroke its bumpy top, sniff it and have a bite.
     - Leave them to brush, squeeze or suck theirs.
     - Meet any funny face with a calm smile. It often just means that the taste is strong.
@@ -124,7 +124,7 @@
   keywords: [squeezing, messy play, banana]
   materials: [Half a ripe banana, A damp cloth for afterwards]
   steps:
-    - Roll up your baby's sleeves and seat them in the high chair.
+    - Roll up your baby's sleeves and strap them upright in the high chair.
     - Peel the banana and split it lengthways into strips.
     - Offer one, and watch it ooze out between their fingers.
     - Give them time to open the hand and see what has become of it.
@@ -160,7 +160,7 @@
   materials: [A spoonful of sweet potato already cooked soft and cooled]
   steps:
     - Break the sweet potato into flat, fingernail-sized scraps that mash at a touch.
-    - Space three of them across the high chair tray.
+    - Strap your baby upright in the high chair and space three scraps across the tray.
     - Watch your baby sweep one into their palm, where it will disappear.
     - Let them solve the next part, which is opening the fist at their mouth.
     - Put out more only when those have gone, so that they cannot cram.

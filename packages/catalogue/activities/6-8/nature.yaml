@@ -234,7 +234,7 @@
     - Check for bees, then tap the yellow middle with one finger so that it nods.
     - Trap the stalk between two of your fingers and let your baby have a go.
     - Give each touch a small sound, and watch the flower spring back.
-    - If it gets picked, trade it for your finger and turn to another.
+    - If it gets picked, take it at once, before it reaches their mouth, and turn to another.
   say: One tiny daisy. Boop. It's nodding at you.
   easier: Make it nod while they watch from your lap.
   harder: Wait for them to find the next daisy in the green without your help.

@@ -87,7 +87,7 @@
   keywords: [sharing, mealtimes, swapping roles]
   materials: [A few strips of very soft peeled ripe pear]
   steps:
-    - Wait until your baby has eaten a little and is sitting with a strip in their fist.
+    - Wait until your baby has eaten a little and is sitting strapped in the high chair with a strip in their fist.
     - Lean in, open your mouth and ask if there is any for you.
     - If the hand moves your way at all, pretend to nibble the air beside it.
     - Chew grandly and thank the cook.

@@ -52,7 +52,7 @@
   keywords: [toy car, timing, stop and go]
   materials: [A chunky baby toy car or a plastic tub to stand in for one]
   steps:
-    - Sit at a clear table with your baby on your knee.
+    - Sit at a clear table with your baby on your knee and your arm across their chest.
     - Push the car along from one side at a crawl, humming, on a road that passes their hands.
     - The moment that they touch it, stop dead with a squeak of brakes.
     - Let them pick it up and give it an inspection.
