@@ -10,6 +10,7 @@ import { GalleryScreen } from '@/screens/GalleryScreen';
 import { HiddenIdeasScreen } from '@/screens/HiddenIdeasScreen';
 import { HowChildrenLearnScreen } from '@/screens/HowChildrenLearnScreen';
 import { IdeasScreen } from '@/screens/IdeasScreen';
+import { NewMemoryScreen } from '@/screens/NewMemoryScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { usePalette } from '@/theme/useTheme';
@@ -38,6 +39,7 @@ export function Navigation({ signedIn }: { signedIn: boolean }) {
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="NewActivity" component={NewActivityScreen} />
             <Stack.Screen name="EditActivity" component={EditActivityScreen} />
+            <Stack.Screen name="NewMemory" component={NewMemoryScreen} />
             <Stack.Screen name="AreaGuide" component={AreaGuideScreen} />
             <Stack.Screen name="HowChildrenLearn" component={HowChildrenLearnScreen} />
             <Stack.Screen name="About" component={AboutScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEntitlementUpkeep } from '@/features/billing/useEntitlement';
 import { BrowseScreen } from '@/screens/BrowseScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
+import { MemoriesScreen } from '@/screens/MemoriesScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
@@ -15,6 +16,7 @@ export function Tabs() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={DashboardScreen} />
       <Tab.Screen name="Browse" component={BrowseScreen} />
+      <Tab.Screen name="Memories" component={MemoriesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

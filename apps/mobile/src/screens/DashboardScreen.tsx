@@ -13,6 +13,7 @@ import { WithChild } from '@/features/children/WithChild';
 import { LastIdeas, NewThisMonth } from '@/features/ideas/DashboardIdeas';
 import { TodayHero } from '@/features/ideas/TodayHero';
 import { WeekOfPlay } from '@/features/learning/WeekOfPlay';
+import { RecentMemories } from '@/features/memories/RecentMemories';
 
 export function DashboardScreen() {
   const navigation = useNavigation();
@@ -34,6 +35,7 @@ export function DashboardScreen() {
           {library && <LastIdeas child={child} library={library} />}
           {library && <NewThisMonth child={child} library={library} />}
           {library && <WeekOfPlay child={child} library={library} />}
+          <RecentMemories childId={child.id} />
           <RowCard>
             <SubscriptionRow />
           </RowCard>

@@ -2,11 +2,13 @@ import { Screen } from '@/components/Screen';
 import { AccountSettings } from '@/features/account/AccountSettings';
 import { ChildrenSettings } from '@/features/children/ChildrenSettings';
 import { IdeasSettings } from '@/features/ideas/IdeasSettings';
+import { RecentlyDeleted } from '@/features/memories/RecentlyDeleted';
 
 export function SettingsScreen() {
   return (
     <Screen title="Settings">
       <ChildrenSettings />
+      <RecentlyDeleted />
       <IdeasSettings />
       <AccountSettings />
     </Screen>
