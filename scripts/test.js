@@ -5,6 +5,7 @@ const STEPS = {
   Types: 'turbo run typecheck',
   Catalogue: 'tsx packages/catalogue/src/cli.ts check --release',
   'Unit and server tests': 'vitest run',
+  'Components on iOS and Android': 'pnpm --filter @planner/mobile test',
   'Phone bundles':
     'pnpm --filter @planner/mobile exec expo export --platform ios --platform android --no-bytecode --output-dir .expo/phones',
   Journeys: 'playwright test --config e2e/playwright.config.ts',
