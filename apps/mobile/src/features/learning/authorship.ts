@@ -14,7 +14,7 @@ export function describeAuthorship(activities: readonly Activity[]): {
   const unsigned = offered.length - credits.length;
   const sentences = [
     credits.length > 0 &&
-      `${listInWords(educators)} wrote ${written} and reviewed ${credits.length - written}.`,
+      `${listInWords(educators)} wrote ${written} and reviewed ${credits.length - written} of them.`,
     unsigned > 0 &&
       `${plural(unsigned, 'activity was', 'activities were')} written with AI and checked by AI against our safety rules, and ${unsigned === 1 ? 'has' : 'have'} not yet been checked by an educator.`,
     'The foot of each activity says which it is.',
