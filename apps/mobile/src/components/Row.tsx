@@ -18,9 +18,10 @@ interface RowProps {
   tone?: Tone;
   onPress?(): unknown;
   trailing?: ReactNode;
+  'aria-expanded'?: boolean;
 }
 
-export function Row({ title, detail, picture, tone, onPress, trailing }: RowProps) {
+export function Row({ title, detail, picture, tone, onPress, trailing, ...aria }: RowProps) {
   const { press } = useSinglePress(() => onPress?.());
   const content = (
     <>
@@ -38,7 +39,7 @@ export function Row({ title, detail, picture, tone, onPress, trailing }: RowProp
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Tappable onPress={press} style={styles.row}>
+    <Tappable onPress={press} style={styles.row} {...aria}>
       {content}
     </Tappable>
   );

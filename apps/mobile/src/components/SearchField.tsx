@@ -3,7 +3,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { IconButton } from './Button';
 import { TextField } from './Field';
 
-export const SEARCH_DEBOUNCE_MS = 150;
+const SEARCH_DEBOUNCE_MS = 150;
 
 interface SearchFieldProps {
   label: string;

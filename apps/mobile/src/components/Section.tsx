@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { size, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { PictureTile } from './Picture';
+import { Row } from './Row';
 import { Inline, Stack } from './Stack';
-import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface SectionProps {
@@ -36,21 +35,18 @@ interface DisclosureProps {
   children: ReactNode;
 }
 
-export function Disclosure({ title, detail, picture, forceOpen, children }: DisclosureProps) {
+export function Disclosure({ forceOpen, children, ...row }: DisclosureProps) {
   const [opened, setOpened] = useState(false);
   if (forceOpen && !opened) setOpened(true);
   return (
     <Stack gap="xs">
-      <Tappable aria-expanded={opened} onPress={() => setOpened(!opened)} style={styles.toggle}>
-        <PictureTile name={picture} size={40} tone="sun" />
-        <Stack grow style={styles.words}>
-          <Text variant="label">{title}</Text>
-          <Text variant="small" colour="muted">
-            {detail}
-          </Text>
-        </Stack>
-        <Icon name={opened ? 'up' : 'down'} colour="muted" size={18} />
-      </Tappable>
+      <Row
+        {...row}
+        tone="sun"
+        aria-expanded={opened}
+        onPress={() => setOpened(!opened)}
+        trailing={<Icon name={opened ? 'up' : 'down'} colour="muted" size={18} />}
+      />
       {opened && <Stack style={styles.inside}>{children}</Stack>}
     </Stack>
   );
@@ -60,13 +56,5 @@ const styles = StyleSheet.create({
   section: { marginTop: space.sm },
   heading: { justifyContent: 'space-between' },
   action: { marginRight: -space.md },
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: size.button,
-    paddingVertical: space.md,
-  },
-  words: { gap: 1 },
   inside: { paddingBottom: space.lg },
 });

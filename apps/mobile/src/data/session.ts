@@ -42,8 +42,6 @@ const enter = (state: SessionState) => useSessionState.setState(state, true);
 /** For the routes that need no sign-in. */
 export const publicApi = createApi({ baseURL: serverAddress });
 
-export const databaseNameOf = (accountId: string) => `${accountId}.db`;
-
 let open: { session: Session; stopMirror(): void } | null = null;
 
 /** The signed-in account's store and server. Only signed-in screens exist to call it. */
@@ -56,7 +54,7 @@ async function openSession(
   { accountId, email, token }: SignIn,
   isNewSignIn: boolean,
 ): Promise<void> {
-  const database = await openDatabase(await openSqliteFile(databaseNameOf(accountId)), randomUUID);
+  const database = await openDatabase(await openSqliteFile(`${accountId}.db`), randomUUID);
   if (isNewSignIn) await noteNewSignIn(database);
   const stopMirror = await startMirror(database);
   const media = mediaFolderOf(accountId);

@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 
 export interface SqliteFile {
   /** Runs statements that take no values and give no rows. */
@@ -25,5 +25,3 @@ export async function openSqliteFile(name: string): Promise<SqliteFile> {
     close: () => database.closeAsync(),
   };
 }
-
-export const deleteSqliteFile = (name: string) => deleteDatabaseAsync(name);

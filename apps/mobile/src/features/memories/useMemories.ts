@@ -13,7 +13,7 @@ export type ListedMemory = Stored<'memories'> & { status: 'Pending' | 'Synced' |
 const TOPICS = ['memories', 'outbox'] as const;
 
 function mentions(search: string) {
-  const escaped = foldText(search).trim().replace(/[!%_]/g, '!$&');
+  const escaped = foldText(search).replace(/[!%_]/g, '!$&');
   return fragment`${records.searchText} like ${`%${escaped}%`} escape '!'`;
 }
 
