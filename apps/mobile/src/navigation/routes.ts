@@ -23,6 +23,8 @@ export type StackParams = {
   About: undefined;
   Paywall: { feature?: GatedFeature } | undefined;
   NewMemory: { activityId?: string } | undefined;
+  Memory: { id: string };
+  EditMemory: { id: string };
   Gallery: undefined;
 };
 
@@ -57,6 +59,8 @@ export const linking: LinkingOptions<StackParams> = {
       About: 'about',
       Paywall: 'plans',
       NewMemory: 'new-memory',
+      Memory: 'memory/:id',
+      EditMemory: 'memory/:id/edit',
       Gallery: 'gallery',
     },
   },
