@@ -14,7 +14,7 @@ import axios, { type AxiosRequestConfig, type CreateAxiosDefaults } from 'axios'
 import { ApiError, toApiError } from './apiError';
 
 const TIMEOUT_MS = 20_000;
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 
 interface ApiOptions extends CreateAxiosDefaults {
   baseURL: string;
@@ -74,7 +74,7 @@ export function createApi({ token, onSignedOut, ...defaults }: ApiOptions) {
       // axios sends a view's whole buffer, so it is given one that holds these bytes alone.
       call<{ key: string }>('POST', '/media', bytes.slice().buffer, {
         headers: { 'Content-Type': 'application/octet-stream' },
-        timeout: UPLOAD_TIMEOUT_MS,
+        timeout: TRANSFER_TIMEOUT_MS,
         onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
       }),
     async mediaUrls(keys: string[], variant: MediaVariant): Promise<Record<string, string>> {
@@ -86,6 +86,13 @@ export function createApi({ token, onSignedOut, ...defaults }: ApiOptions) {
         Object.entries(urls).map(([key, path]) => [key, defaults.baseURL + path]),
       );
     },
+    downloadMedia: async (signedUrl: string) =>
+      new Uint8Array(
+        await call<ArrayBuffer>('GET', signedUrl, undefined, {
+          responseType: 'arraybuffer',
+          timeout: TRANSFER_TIMEOUT_MS,
+        }),
+      ),
 
     listShareLinks: async () =>
       (await call<{ links: ShareLink[] }>('GET', '/api/v1/share-links')).links,

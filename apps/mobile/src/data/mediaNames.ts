@@ -1,5 +1,9 @@
-import type { MemoryType } from '@planner/shared';
+import type { MediaVariant, MemoryType } from '@planner/shared';
 
 /** iOS won't play a file with no extension. Images are known by their bytes. */
-export const mediaFileName = (key: string, type: MemoryType) =>
-  `${key}.${type === 'voice' ? 'm4a' : 'img'}`;
+export function mediaFileName(key: string, type: MemoryType, variant: MediaVariant = 'original') {
+  if (type === 'voice') return `${key}.m4a`;
+  return variant === 'original' ? `${key}.img` : `${key}.${variant}.jpg`;
+}
+
+export const keyOfFile = (name: string) => name.split('.')[0] ?? name;

@@ -1,5 +1,5 @@
 import type { RecordKind } from '@planner/shared';
-import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql as fragment } from 'drizzle-orm';
 import type { Database, Sql, Transaction } from './database';
 import { outbox, type Write } from './schema';
 
@@ -63,6 +63,25 @@ export function retryFailed(
     if (revived.length > 0) changed('outbox');
   });
 }
+
+export function retryRecord(database: Database, kind: RecordKind, id: string): Promise<void> {
+  return database.write(async ({ sql, changed }) => {
+    await sql.update(outbox).set(FRESH_START).where(isWriteOf(kind, id));
+    changed('outbox');
+  });
+}
+
+export type QueueState = 'pending' | 'synced' | 'failed';
+
+// Spelt out, because Drizzle leaves table names off the columns of a one-table query.
+const OWN_WRITES = fragment.raw('from outbox where outbox.record_id = records.id');
+
+/** Columns for a `select` from `records`. Each is one look-up in the outbox's index. */
+export const queueColumns = {
+  queueState: fragment<QueueState>`(select case when count(*) = 0 then 'synced'
+    when count(problem) > 0 then 'failed' else 'pending' end ${OWN_WRITES})`,
+  queueProblem: fragment<string | null>`(select max(problem) ${OWN_WRITES})`,
+};
 
 export type UnsentWrite = Pick<Write, 'kind' | 'recordId' | 'problem'>;
 

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { mediaFolderOf, type MediaFolder } from '@/device/mediaFolder';
 import { serverAddress } from '@/device/serverAddress';
@@ -7,6 +7,7 @@ import { openSqliteFile } from '@/device/sqlite';
 import { vault } from '@/device/vault';
 import { createApi, type Api } from './api';
 import { openDatabase, type Database } from './database';
+import { createMediaLibrary, type MediaLibrary } from './files/library';
 import { mirrorSettled, startMirror } from './mirror';
 import { startSyncLoop, type SyncLoop } from './sync/loop';
 import { noteNewSignIn } from './sync/round';
@@ -26,6 +27,7 @@ export interface Session {
   email: string;
   database: Database;
   media: MediaFolder;
+  library: MediaLibrary;
   api: Api;
   sync: SyncLoop;
 }
@@ -64,11 +66,17 @@ async function openSession(
     // A late 401 for an earlier sign-in must not end the present one.
     onSignedOut: () => void (open?.session.api === api && endSession(email)),
   });
+  const library = createMediaLibrary({
+    folder: media,
+    api,
+    sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
+  });
   const session = {
     accountId,
     email,
     database,
     media,
+    library,
     api,
     sync: startSyncLoop({ database, api, media }),
   };
