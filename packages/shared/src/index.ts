@@ -14,6 +14,7 @@ export * from './merge';
 export * from './moment';
 export * from './protocol';
 export * from './recap';
+export * from './reminders';
 export * from './schemas/account';
 export * from './schemas/fields';
 export * from './schemas/records';
