@@ -87,12 +87,15 @@ test('a later time, chosen after today’s reminder, brings no second one', asyn
   expect(shownTimes()).toEqual(['2027-01-06T08:00', '2027-01-07T18:00']);
 });
 
-test.each(['06:59', '20:01', '22:30', '7:00'])('%s is refused, and the plan stands', async (time) => {
-  await openApp('2027-01-05T12:00', '20:00');
-  await expect(reminders!.schedule(time)).rejects.toThrow('07:00–20:00');
-  await waitUntil('2027-01-06T23:00');
-  expect(shownTimes()).toEqual(['2027-01-06T20:00']);
-});
+test.each(['06:59', '20:01', '22:30', '7:00'])(
+  '%s is refused, and the plan stands',
+  async (time) => {
+    await openApp('2027-01-05T12:00', '20:00');
+    await expect(reminders!.schedule(time)).rejects.toThrow('07:00–20:00');
+    await waitUntil('2027-01-06T23:00');
+    expect(shownTimes()).toEqual(['2027-01-06T20:00']);
+  },
+);
 
 test('switching off in the middle of scheduling leaves nothing', async () => {
   await Promise.all([reminders!.schedule('09:00'), reminders!.cancel()]);

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEntitlementUpkeep } from '@/features/billing/useEntitlement';
+import { useReminderUpkeep } from '@/features/reminders/upkeep';
 import { BrowseScreen } from '@/screens/BrowseScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
 import { MemoriesScreen } from '@/screens/MemoriesScreen';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 /** The tabs lie under every signed-in screen, so they also host the account's background upkeep. */
 export function Tabs() {
   useEntitlementUpkeep();
+  useReminderUpkeep();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={DashboardScreen} />

@@ -14,6 +14,7 @@ import { LastIdeas, NewThisMonth } from '@/features/ideas/DashboardIdeas';
 import { TodayHero } from '@/features/ideas/TodayHero';
 import { WeekOfPlay } from '@/features/learning/WeekOfPlay';
 import { RecentMemories } from '@/features/memories/RecentMemories';
+import { ReminderRow } from '@/features/reminders/ReminderRow';
 
 export function DashboardScreen() {
   const navigation = useNavigation();
@@ -37,6 +38,7 @@ export function DashboardScreen() {
           {library && <WeekOfPlay child={child} library={library} />}
           <RecentMemories childId={child.id} />
           <RowCard>
+            <ReminderRow />
             <SubscriptionRow />
           </RowCard>
         </Screen>
