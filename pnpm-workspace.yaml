@@ -7,7 +7,8 @@ nodeLinker: hoisted
 verifyDepsBeforeRun: install
 updateNotifier: false
 
-# These ship their binaries as optional dependencies, so their install scripts add nothing.
+# These ship ready to use, so their install scripts add nothing.
 ignoredBuiltDependencies:
   - esbuild
+  - exifreader
   - sharp
