@@ -32,7 +32,7 @@
     - Read out whatever is in your hand, even a birthday card or the back of a packet.
     - Hold a page about as far away as your face is during a feed.
     - Ask at your library about a card for your baby. Joining is free, and you can do it from birth.
-  activityIds: [read-what-youre-reading, one-picture-slowly]
+  activityIds: [read-what-youre-reading, chin-goes-with-shin, dot-goes-out]
 
 - band: 0-2
   area: maths

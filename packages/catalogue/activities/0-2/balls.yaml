@@ -17,7 +17,7 @@
   keywords: [tracking, eyes, head turning]
   materials: [A pair of red or dark adult socks]
   steps:
-    - Roll the socks into a ball and kneel beside your baby, who is lying face up.
+    - Roll the socks into a ball and kneel beside your baby, who is lying face up on the floor.
     - Hold it 25 cm away, wherever they happen to be looking, until their eyes lock on.
     - Inch it up and over in an arc, taking about ten seconds to reach the middle.
     - If they lose it, go back and collect their gaze.

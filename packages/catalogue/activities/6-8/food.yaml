@@ -50,7 +50,7 @@
   seasons: []
   interestTags: [food, sensory]
   keywords: [finger food, vegetables, tasting]
-  materials: [Three large broccoli florets already cooked soft and cooled]
+  materials: [Three large soft-cooked broccoli florets saved from a meal and cooled]
   steps:
     - Check that each stalk squashes between your finger and thumb, and is longer than your baby's fist.
     - With your baby strapped upright in their high chair, stand one tree up for them to grab.
@@ -146,7 +146,7 @@
   emoji: 🍠
   summary: Scatter a few soft scraps for your baby to rake up and get out of their own fist.
   minAgeMonths: 8
-  maxAgeMonths: 13
+  maxAgeMonths: 11
   minutes: 8
   prepMinutes: 3
   mess: some
@@ -166,7 +166,7 @@
     - Put out more only when those have gone, so that they cannot cram.
   say: You got it. Where is it now? It's inside your hand!
   easier: Stand the edge of your hand behind a scrap as a wall to rake against.
-  harder: Put one in the dip of your palm, where there is only room for a thumb and a finger or two.
+  harder: Put a scrap on each side of the tray, so that both hands have a go at raking.
   why: Raking is the stage before a neat finger-and-thumb grip, and a tasty reward keeps your baby trying.
   learningAreas: [physical, personal]
   goals: [fine-motor, managing-self]
