@@ -14,7 +14,7 @@
     - Give them one job that is theirs each day, and leave it as they did it.
     - When they say "I can't", remind them of something that used to be hard.
     - Listen to a friendship trouble right to the end, then ask if they want ideas or just a hug.
-  activityIds: [the-friendship-repair-shop, palm-to-palm, the-palace-guard]
+  activityIds: [the-friendship-repair-shop, palm-to-palm, close-enough]
 
 - band: 60-71
   area: physical
@@ -41,7 +41,7 @@
     - Play a game with dice, and let them move everyone's piece.
     - Ask real questions. "We need six forks and we have four. How many more?"
     - Ask "How did you work that out?" when they are right as well as when they are not.
-  activityIds: [how-far-on-the-moon, jungle-in-a-loop, walk-to-neptune]
+  activityIds: [how-far-on-the-moon, jungle-in-a-loop, finger-friends-of-ten]
 
 - band: 60-71
   area: world

@@ -90,7 +90,7 @@
     - Sit on the floor. Tell your child that this was once played with little sheep bones.
     - They throw one sock no higher than their nose, and catch it in cupped hands.
     - Next, they rest it on the back of a hand, flip it up and catch it in the palm.
-    - Scatter the other four. Now they throw with one hand and grab a sock with the other before the first lands.
+    - Scatter the other four. Now they throw a little higher with one hand, and grab a sock with the other before the first lands.
     - Take turns, seeing how many of the four each of you can collect.
   say: A little throw, straight up. Grab! Did you beat it?
   easier: You do the throwing, nice and high, while they grab.
