@@ -3,6 +3,7 @@ import { entitlementAt, trialFrom, type User, type UserPatch } from '@planner/sh
 import { signedOut } from '@planner/shared/backend';
 import { and, eq } from 'drizzle-orm';
 import { withAccountLock, type Account } from './account-lock';
+import { markSignInsDeleted } from './auth/deleted-sign-ins';
 import { releaseMedia, removeFiles } from './media/loose-files';
 import type { MediaStore } from './media/store';
 
@@ -35,6 +36,7 @@ export async function startTrial({ db, userId }: Account): Promise<void> {
 export async function deleteAccount(account: Account, store: MediaStore): Promise<void> {
   const fileIds = await withAccountLock(account, async (tx, { authId }) => {
     const released = await releaseMedia(tx, account.userId);
+    await markSignInsDeleted(tx, authId);
     // Every other row of the account's goes with this one, by cascade.
     const [gone] = await tx.delete(authUsers).where(eq(authUsers.id, authId)).returning();
     await tx.delete(authCodes).where(eq(authCodes.identifier, `sign-in-otp-${gone?.email}`));

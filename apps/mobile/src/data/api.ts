@@ -19,7 +19,7 @@ const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 interface ApiOptions extends CreateAxiosDefaults {
   baseURL: string;
   token?: string;
-  onSignedOut?: () => void;
+  onSignedOut?: (error: ApiError) => void;
 }
 
 export function createApi({ token, onSignedOut, ...defaults }: ApiOptions) {
@@ -40,7 +40,7 @@ export function createApi({ token, onSignedOut, ...defaults }: ApiOptions) {
       return (await http.request<Reply>({ method, url, data, ...config })).data;
     } catch (cause) {
       const error = toApiError(cause);
-      if (error instanceof ApiError && error.problem === 'signed-out') onSignedOut?.();
+      if (error instanceof ApiError && error.problem === 'signed-out') onSignedOut?.(error);
       throw error;
     }
   }

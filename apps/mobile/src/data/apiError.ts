@@ -15,6 +15,9 @@ export class ApiError extends Error {
   }
 }
 
+export const isAccountDeleted = (error: unknown) =>
+  error instanceof ApiError && error.reply?.error?.code === 'account_deleted';
+
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError<Partial<ErrorReply> | undefined>(error)) return error;
   if (!error.response) {

@@ -1,11 +1,13 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { entitlementKey } from '@/device/billing';
 import { mediaFolderOf, type MediaFolder } from '@/device/mediaFolder';
 import { serverAddress } from '@/device/serverAddress';
 import { becomeSoleInstance } from '@/device/soleInstance';
-import { openSqliteFile } from '@/device/sqlite';
+import { deleteSqliteFile, openSqliteFile } from '@/device/sqlite';
 import { vault } from '@/device/vault';
 import { createApi, type Api } from './api';
+import { isAccountDeleted } from './apiError';
 import { openDatabase, type Database } from './database';
 import { createMediaLibrary, type MediaLibrary } from './files/library';
 import { mirrorSettled, startMirror } from './mirror';
@@ -35,11 +37,13 @@ export interface Session {
 type SessionState =
   | { status: 'starting' | 'waiting-for-other-tab' }
   | { status: 'broken'; message: string }
-  | { status: 'signed-out'; lapsedEmail?: string }
+  | { status: 'signed-out'; lapsedEmail?: string; accountDeleted?: boolean }
   | { status: 'signed-in'; session: Session };
 
 export const useSessionState = create<SessionState>(() => ({ status: 'starting' }));
 const enter = (state: SessionState) => useSessionState.setState(state, true);
+const enterBroken = (error: unknown) =>
+  enter({ status: 'broken', message: error instanceof Error ? error.message : String(error) });
 
 /** For the routes that need no sign-in. */
 export const publicApi = createApi({ baseURL: serverAddress });
@@ -64,7 +68,10 @@ async function openSession(
     baseURL: serverAddress,
     token,
     // A late 401 for an earlier sign-in must not end the present one.
-    onSignedOut: () => void (open?.session.api === api && endSession(email)),
+    onSignedOut: (error) =>
+      void (
+        open?.session.api === api && (isAccountDeleted(error) ? eraseSession() : endSession(email))
+      ),
   });
   const library = createMediaLibrary({
     folder: media,
@@ -98,7 +105,7 @@ export async function resumeSession(): Promise<void> {
     if (saved) await openSession(JSON.parse(saved) as SignIn, false);
     else enter({ status: 'signed-out' });
   } catch (error) {
-    enter({ status: 'broken', message: error instanceof Error ? error.message : String(error) });
+    enterBroken(error);
   }
 }
 
@@ -109,16 +116,39 @@ export async function beginSession(token: string): Promise<void> {
   if (open) await vault.write(SIGN_IN_KEY, JSON.stringify(signIn));
 }
 
-/** The account's database stays on the phone, so that its queue goes on at its next sign-in. */
-export async function endSession(lapsedEmail?: string): Promise<void> {
-  if (!open) return;
+function stopSession(next: SessionState): Session | undefined {
+  if (!open) return undefined;
   const { session, stopMirror } = open;
   open = null;
   session.sync.stop();
   stopMirror();
-  enter({ status: 'signed-out', lapsedEmail });
+  enter(next);
+  return session;
+}
+
+/** The account's database stays on the phone, so that its queue goes on at its next sign-in. */
+export async function endSession(lapsedEmail?: string): Promise<void> {
+  const session = stopSession({ status: 'signed-out', lapsedEmail });
+  if (!session) return;
   await vault.remove(SIGN_IN_KEY);
   await session.database.close();
+}
+
+/** Removes all that this phone holds of an account that the server has deleted. */
+export async function eraseSession(): Promise<void> {
+  const session = stopSession({ status: 'starting' });
+  if (!session) return;
+  try {
+    await session.database.close();
+    await session.media.removeAll();
+    await deleteSqliteFile(`${session.accountId}.db`);
+    await vault.remove(entitlementKey(session.accountId));
+    // Last, so that after a kill or a failure the server's answer to this sign-in starts it again.
+    await vault.remove(SIGN_IN_KEY);
+    enter({ status: 'signed-out', accountDeleted: true });
+  } catch (error) {
+    enterBroken(error);
+  }
 }
 
 export const useAccountEmail = () =>

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 
 export interface SqliteFile {
   /** Runs statements that take no values and give no rows. */
@@ -25,3 +25,6 @@ export async function openSqliteFile(name: string): Promise<SqliteFile> {
     close: () => database.closeAsync(),
   };
 }
+
+/** The file must be closed first. */
+export const deleteSqliteFile = (name: string) => deleteDatabaseAsync(name);

@@ -23,6 +23,9 @@ export const codeVerificationSchema = z.object({
 export const SOCIAL_PROVIDERS = ['apple', 'google'] as const;
 export type SocialProvider = (typeof SOCIAL_PROVIDERS)[number];
 
+/** The app gives a provider this and its nonce's SHA-256 in hex, and the nonce only to the server. */
+export const SEALED_NONCE = 'sealed-';
+
 export const socialSignInSchema = z.object({
   provider: z.enum(SOCIAL_PROVIDERS),
   idToken: z.string().min(1).max(8192),

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { emailSchema, type SocialProvider } from '@planner/shared';
+import { emailSchema, SEALED_NONCE, type SocialProvider } from '@planner/shared';
 import { Refusal } from '@planner/shared/backend';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { unavailable } from '../outage';
@@ -35,6 +35,15 @@ function keysAt(url: string): JWTVerifyGetKey {
   };
 }
 
+/**
+ * What a token may carry for this nonce. Anyone who catches a token can read its claim, so a sealed
+ * claim is never taken as its own nonce: only the app that began the sign-in can finish it.
+ */
+function formsOf(nonce: string): string[] {
+  const digest = createHash('sha256').update(nonce).digest('hex');
+  return nonce.startsWith(SEALED_NONCE) ? [] : [SEALED_NONCE + digest, digest, nonce];
+}
+
 export async function verifyIdToken(
   { provider, clientIds, keysUrl }: Settings['providers'][number],
   idToken: string,
@@ -50,10 +59,7 @@ export async function verifyIdToken(
   }).catch((error: unknown) => {
     throw error instanceof errors.JOSEError ? badIdToken() : error;
   });
-  // Apps commonly hand Apple the nonce's SHA-256, and keep the nonce itself for the server.
-  const claimedNonce = [nonce, createHash('sha256').update(nonce).digest('hex')].find(
-    (form) => form === payload.nonce,
-  );
+  const claimedNonce = formsOf(nonce).find((form) => form === payload.nonce);
   if (!payload.sub || !claimedNonce) throw badIdToken();
   // Apple may send the flag as a string.
   const verified = String(payload.email_verified) === 'true';

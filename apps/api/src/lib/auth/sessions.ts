@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { ADDRESS_HEADER } from '../http';
 import { services, type Services } from '../services';
 import { isSigned, sign } from '../signing';
+import { refusalOfUnknown } from './deleted-sign-ins';
 import { SESSION_DAYS } from './lifetimes';
 
 const HOUR_MS = 3_600_000;
@@ -39,7 +40,8 @@ export async function authenticate(request: Request): Promise<Caller> {
   await limits.enforceRequests(token);
   const [session] = await findSession(db).execute({ token });
   const now = Date.now();
-  if (!session || session.expiresAt.getTime() <= now) throw signedOut();
+  if (!session) throw await refusalOfUnknown(db, token);
+  if (session.expiresAt.getTime() <= now) throw signedOut();
   if (session.expiresAt.getTime() < now + SESSION_MS - HOUR_MS) {
     await db
       .update(authSessions)

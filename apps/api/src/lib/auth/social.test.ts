@@ -100,6 +100,13 @@ test('a forged, mangled or replayed token is refused', async () => {
   expect([(await send(body)).status, (await send(body)).status]).toEqual([200, 401]);
 });
 
+test('a token caught on its way back to the app is no use without the nonce behind it', async () => {
+  const sealed = `sealed-${createHash('sha256').update('kept by the app').digest('hex')}`;
+  const caught = await credentials({}, sealed);
+  expect((await send(caught)).status).toBe(401);
+  expect((await send({ ...caught, nonce: 'kept by the app' })).status).toBe(200);
+});
+
 test.each([
   ['app', 'activityplanner://sign-in'],
   ['web', '/sign-in'],
