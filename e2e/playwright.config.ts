@@ -20,6 +20,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    // Journeys that stand in for the network can't see past a service worker.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
   },
 });

@@ -12,6 +12,7 @@ import { ToastHost } from '@/components/ToastHost';
 import { loadCatalogue } from '@/data/catalogue';
 import { resumeSession, useSessionState } from '@/data/session';
 import { GestureRoot } from '@/device/GestureRoot';
+import { keepOfflineCopy } from '@/device/offlineCopy';
 import { Navigation } from '@/navigation/Navigation';
 import { fontFiles } from '@/theme/fonts';
 import { SchemeContext } from '@/theme/useTheme';
@@ -27,8 +28,9 @@ function Content() {
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();
-    // The first screen needs none of it, so it waits until that is up.
+    // The first screen needs neither of these, so they wait until that is up.
     void loadCatalogue();
+    keepOfflineCopy();
   }, [ready]);
 
   if (!ready)
