@@ -1,5 +1,5 @@
 import { daysBetween, monthsAfter } from './dates';
-import { plural } from './text';
+import { capitalise, plural } from './text';
 import { OLDEST_MONTH } from './vocabulary';
 
 const EARLY_BY_DAYS = 21;
@@ -48,6 +48,12 @@ export function ageInWords(birthDate: string, onDate: string): string {
   if (days < 0) return 'before birth';
   if (days === 0) return 'newborn';
   return days < 7 ? plural(days, 'day') : plural(Math.floor(days / 7), 'week');
+}
+
+/** The age that goes beside a memory: "14 months old", "Newborn" or "Before birth". */
+export function howOld(birthDate: string, onDate: string): string {
+  const age = ageInWords(birthDate, onDate);
+  return /^\d/.test(age) ? `${age} old` : capitalise(age);
 }
 
 /** Why a birth date that is being entered or changed can't be taken, or null if it can. */

@@ -10,6 +10,7 @@ export * from './ideas/interests';
 export * from './ideas/ranking';
 export * from './ideas/reasons';
 export * from './ideas/suggest';
+export * from './markup';
 export * from './merge';
 export * from './moment';
 export * from './protocol';

@@ -23,6 +23,8 @@ export type StackParams = {
   About: undefined;
   Paywall: { feature?: GatedFeature } | undefined;
   NewMemory: { activityId?: string } | undefined;
+  Recap: { childId: string; month: string };
+  Export: { childId?: string; month?: string } | undefined;
   Memory: { id: string };
   EditMemory: { id: string };
   Gallery: undefined;
@@ -59,6 +61,8 @@ export const linking: LinkingOptions<StackParams> = {
       About: 'about',
       Paywall: 'plans',
       NewMemory: 'new-memory',
+      Recap: 'recap/:childId/:month',
+      Export: 'export',
       Memory: 'memory/:id',
       EditMemory: 'memory/:id/edit',
       Gallery: 'gallery',

@@ -1,14 +1,14 @@
 import {
-  ageInWords,
   buildRecap,
-  capitalise,
   dateInWords,
+  howOld,
   listInWords,
   monthInWords,
   type Recap,
+  markup,
+  type Markup,
 } from '@planner/shared';
 import { monthAt, type RecapSource } from '../recaps';
-import { markup, type Markup } from './html';
 import type { SharedMemory, Visit } from './visit';
 
 const NAMED_IN_RECAP = 3;
@@ -23,7 +23,7 @@ export function memoryCard(visit: Visit, memory: SharedMemory): Markup {
   const { type, caption, text, tags, takenOn, activityTitle, starred } = memory;
   return markup`<article>${type === 'photo' && photos(visit, memory)}<div class="told">
     <p class="when"><time datetime="${takenOn}">${dateInWords(takenOn)}</time>
-      <span>· ${ageOn(visit, takenOn)}</span></p>
+      <span>· ${howOld(visit.child.birthDate, takenOn)}</span></p>
     ${caption && markup`<h3 dir="auto">${caption}</h3>`}
     ${type === 'voice' && voiceNote(visit, memory)}
     ${text && markup`<p class="words" dir="auto">${text}</p>`}
@@ -31,11 +31,6 @@ export function memoryCard(visit: Visit, memory: SharedMemory): Markup {
     ${starred && markup`<p class="star">★ A highlight</p>`}
     ${tags.length > 0 && markup`<ul class="tags">${tags.map((tag) => markup`<li>${tag}</li>`)}</ul>`}
   </div></article>`;
-}
-
-function ageOn({ child }: Visit, date: string): string {
-  const age = ageInWords(child.birthDate, date);
-  return /^\d/.test(age) ? `${age} old` : capitalise(age);
 }
 
 function photos(visit: Visit, { id, mediaKeys }: SharedMemory): Markup {

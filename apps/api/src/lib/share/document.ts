@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Refusal } from '@planner/shared/backend';
+import { Markup, markup } from '@planner/shared';
 import { textReply } from '../http';
-import { Markup, markup } from './html';
 import { STYLES } from './styles';
 
 const POLICY = [

@@ -1,7 +1,6 @@
-import { dateInWords, monthInWords } from '@planner/shared';
+import { dateInWords, monthInWords, markup, type Markup } from '@planner/shared';
 import { memoryCard, recapCard } from './cards';
 import { pageReply } from './document';
-import { markup, type Markup } from './html';
 import { memoriesBefore, memoriesInMonth, writePlace, type Place, type Visit } from './visit';
 
 const MEMORIES_PER_PAGE = 20;
