@@ -12,6 +12,11 @@ const folder = () => catalogueFolder(program.opts<{ dir?: string }>().dir);
 addReviewCommands(program, folder);
 addEducatorCommands(program, folder);
 
+// A reader that has seen enough, such as `head`, closes the pipe.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -13,8 +13,17 @@ import { dispatch } from './requests';
 const HASH = '0123456789abcdef'.repeat(2);
 const SCRIPT = `/_expo/static/js/web/index-${HASH}.js`;
 const WASM = `/assets/node_modules/sqlite.${HASH}.wasm`;
+const CATALOGUE = `/assets/activities.${HASH}.catalogue`;
 const folder = await tempFolder();
-for (const path of ['/index.html', '/sw.js', '/manifest.webmanifest', SCRIPT, WASM, '/../secret']) {
+for (const path of [
+  '/index.html',
+  '/sw.js',
+  '/manifest.webmanifest',
+  SCRIPT,
+  WASM,
+  CATALOGUE,
+  '/../secret',
+]) {
   await mkdir(dirname(join(folder, 'web', path)), { recursive: true });
   await writeFile(join(folder, 'web', path), path.padEnd(2000));
 }
@@ -39,6 +48,7 @@ afterAll(async () => {
 test.each([
   [SCRIPT, 'text/javascript', 'immutable'],
   [WASM, 'application/wasm', 'immutable'],
+  [CATALOGUE, 'application/json', 'immutable'],
   ['/sw.js', 'text/javascript', 'no-cache'],
   ['/index.html', 'text/html', 'no-cache'],
 ])('%s is compressed %s, and %s', async (path, type, caching) => {

@@ -17,6 +17,8 @@ export function serveWebApp(folder: string) {
         'Cache-Control',
         immutable ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
+      // Without a known type it would go uncompressed, at four times the size.
+      if (path.endsWith('.catalogue')) response.setHeader('Content-Type', 'application/json');
       response.setHeader('X-Frame-Options', 'DENY');
     },
   });
