@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { entitlementAt, trialFrom, type User } from '@planner/shared';
 import { signedOut, wrongCode } from '@planner/shared/backend';
-import type { Call, SignedInCall } from './state';
+import type { Call, SignedInCall, State } from './state';
 
 export const tokenOf = ({ request }: Call) =>
   request.headers.get('authorization')?.replace(/^Bearer /i, '') ?? '';
@@ -19,6 +19,10 @@ export function issueCode({ state }: Call, email: string): void {
 export function signIn({ state, now }: Call, { email, code }: { email: string; code: string }) {
   if (state.codes.get(email) !== code) throw wrongCode();
   state.codes.delete(email);
+  return { token: newToken(state, email, now) };
+}
+
+export function newToken(state: State, email: string, now: Date): string {
   const user = [...state.users.values()].find((known) => known.email === email) ?? {
     id: randomUUID(),
     authId: randomUUID(),
@@ -34,7 +38,7 @@ export function signIn({ state, now }: Call, { email, code }: { email: string; c
   state.users.set(user.id, user);
   const token = randomUUID();
   state.sessions.set(token, user.id);
-  return { token };
+  return token;
 }
 
 export function currentUser({ user, now }: SignedInCall): User {

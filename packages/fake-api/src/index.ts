@@ -1,4 +1,5 @@
 import { isRefusal, Refusal, signedOut } from '@planner/shared/backend';
+import { newToken } from './accounts';
 import { listen } from './listen';
 import { purgeDeleted } from './records';
 import { route } from './routes';
@@ -61,6 +62,8 @@ export function createFakeApi({ now = () => new Date() }: { now?: () => Date } =
     /** Every request so far, as "METHOD /path". */
     requests,
     codeFor: (email: string) => state.codes.get(email.trim().toLowerCase()),
+    /** A sign-in without the requests that it takes. */
+    tokenFor: (email: string) => newToken(state, email, now()),
     failNext(fault: Fault, { times = 1, match = /^/ }: FaultOptions = {}) {
       faults.push({ fault, times, match });
     },

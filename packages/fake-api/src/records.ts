@@ -4,12 +4,14 @@ import {
   changesPage,
   childIdOf,
   conflict,
+  isRepeat,
   mediaKeysOf,
   nextRevision,
   owned,
   readCursor,
   toServerRecord,
-  type RecordAddress,
+  withWriteId,
+  type LifecycleWrite,
   type StoredRecord,
   type Write,
 } from '@planner/shared/backend';
@@ -37,28 +39,44 @@ export function putRecord({ state, user, now }: SignedInCall, write: Write) {
   return toServerRecord(next === current ? next : save(state, next));
 }
 
-export function deleteRecord({ state, user, now }: SignedInCall, { kind, id }: RecordAddress) {
-  const current = owned(findRecord(state, kind, id), user.id);
-  if (current.deletedAt) return toServerRecord(current);
-  const deletedAt = now.toISOString();
-  if (kind === 'children') {
-    for (const record of recordsOfChild(state, id)) {
-      if (!record.deletedAt) revise(state, record, now, { deletedAt, deletedWithChild: true });
-    }
-    for (const link of state.links.values()) link.revoked ||= link.childId === id;
+function changeOnce(
+  { state, user }: SignedInCall,
+  { kind, id, writeId }: LifecycleWrite,
+  change: (current: StoredRecord) => void,
+) {
+  const find = () => owned(findRecord(state, kind, id), user.id);
+  if (!isRepeat(find(), writeId)) {
+    change(find());
+    find().writeIds = withWriteId(find(), writeId);
   }
-  return toServerRecord(revise(state, current, now, { deletedAt }));
+  return toServerRecord(find());
 }
 
-export function restoreRecord({ state, user, now }: SignedInCall, { kind, id }: RecordAddress) {
-  const current = owned(findRecord(state, kind, id), user.id);
-  const child = findRecord(state, 'children', childIdOf(current.fields) ?? id);
-  if (!current.fields || !child?.fields) throw conflict(current);
-  const siblings = recordsOfChild(state, child.id).filter((record) => record.deletedWithChild);
-  for (const record of new Set([child, ...siblings, current])) {
-    if (record.deletedAt) revise(state, record, now, { deletedAt: null, deletedWithChild: false });
-  }
-  return toServerRecord(owned(findRecord(state, kind, id), user.id));
+export function deleteRecord(call: SignedInCall, write: LifecycleWrite) {
+  const { state, now } = call;
+  return changeOnce(call, write, (current) => {
+    if (current.deletedAt) return void (current.deletedWithChild = false);
+    const deletedAt = now.toISOString();
+    revise(state, current, now, { deletedAt });
+    if (current.kind !== 'children') return;
+    for (const record of recordsOfChild(state, current.id)) {
+      if (!record.deletedAt) revise(state, record, now, { deletedAt, deletedWithChild: true });
+    }
+    for (const link of state.links.values()) link.revoked ||= link.childId === current.id;
+  });
+}
+
+export function restoreRecord(call: SignedInCall, write: LifecycleWrite) {
+  const { state, now } = call;
+  return changeOnce(call, write, (current) => {
+    const child = findRecord(state, 'children', childIdOf(current.fields) ?? current.id);
+    if (!current.fields || !child?.fields) throw conflict(current);
+    const siblings = recordsOfChild(state, child.id).filter((record) => record.deletedWithChild);
+    for (const record of new Set([child, ...siblings, current])) {
+      if (record.deletedAt)
+        revise(state, record, now, { deletedAt: null, deletedWithChild: false });
+    }
+  });
 }
 
 export function listChanges({ state, user }: SignedInCall, cursor: string | null) {

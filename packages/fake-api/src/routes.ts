@@ -12,6 +12,7 @@ import {
   mediaUrlsRequestSchema,
   notFound,
   parseInput,
+  parseLifecycleWrite,
   parseWrite,
   recordAddress,
   Refusal,
@@ -95,9 +96,12 @@ function signedInRoute(call: SignedInCall, line: string, query: URLSearchParams)
       return putRecord(call, parseWrite(recordAddress({ kind, id }), json(call)));
     case 'DELETE':
       if (kind === 'share-links') return revokeLink(call, id);
-      return deleteRecord(call, recordAddress({ kind, id }));
+      return deleteRecord(call, parseLifecycleWrite(recordAddress({ kind, id }), query));
     case 'POST/restore':
-      return restoreRecord(call, recordAddress({ kind, id }, RESTORABLE_KINDS));
+      return restoreRecord(
+        call,
+        parseLifecycleWrite(recordAddress({ kind, id }, RESTORABLE_KINDS), query),
+      );
   }
   throw notFound();
 }

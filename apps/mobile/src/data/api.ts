@@ -63,10 +63,10 @@ export function createApi({ token, onSignedOut, ...defaults }: ApiOptions) {
 
     putRecord: (kind: RecordKind, id: string, body: object) =>
       call<ServerRecord>('PUT', recordPath(kind, id), body),
-    deleteRecord: (kind: RecordKind, id: string) =>
-      call<ServerRecord>('DELETE', recordPath(kind, id)),
-    restoreRecord: (kind: RecordKind, id: string) =>
-      call<ServerRecord>('POST', `${recordPath(kind, id)}/restore`),
+    deleteRecord: (kind: RecordKind, id: string, writeId: string) =>
+      call<ServerRecord>('DELETE', `${recordPath(kind, id)}?writeId=${writeId}`),
+    restoreRecord: (kind: RecordKind, id: string, writeId: string) =>
+      call<ServerRecord>('POST', `${recordPath(kind, id)}/restore?writeId=${writeId}`),
     changesAfter: (after?: string) =>
       call<ChangesPage>('GET', '/api/v1/changes', undefined, { params: { after } }),
 

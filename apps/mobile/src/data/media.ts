@@ -1,6 +1,7 @@
 import type { MediaVariant } from '@planner/shared';
 import { useEffect, useState } from 'react';
 import type { MediaType } from './files/library';
+import { showMedia, type ShownMedia } from './files/showing';
 import { currentSession } from './session';
 import { useSyncStatus } from './sync/loop';
 
@@ -14,11 +15,6 @@ export const keepMedia = (bytes: Uint8Array<ArrayBuffer>, type: MediaType) =>
 export const mediaBytes = (key: string, type: MediaType, variant: MediaVariant) =>
   currentSession().library.bytes(key, type, variant);
 
-interface ShownMedia {
-  uri: string | null;
-  problem: string | null;
-}
-
 const LOADING: ShownMedia = { uri: null, problem: null };
 
 /** What could not be fetched is asked for again after each sync. */
@@ -27,35 +23,15 @@ export function useMediaUri(key: string, type: MediaType, variant: MediaVariant)
   const [shown, setShown] = useState({ ...LOADING, wanted });
 
   useEffect(() => {
-    const { library } = currentSession();
-    let mounted = true;
-    let wantsAnotherTry = false;
-    let held: { release(): void } | undefined;
-
-    function load() {
-      wantsAnotherTry = false;
-      library.open(key, type, variant).then(
-        (file) => {
-          wantsAnotherTry = file.isStandIn;
-          if (!mounted || (held && file.isStandIn)) return file.release();
-          held?.release();
-          held = file;
-          setShown({ uri: file.uri, problem: null, wanted });
-        },
-        (error: Error) => {
-          wantsAnotherTry = true;
-          if (mounted && !held) setShown({ uri: null, problem: error.message, wanted });
-        },
-      );
-    }
-    load();
+    const showing = showMedia(currentSession().library, { key, type, variant }, (media) =>
+      setShown({ ...media, wanted }),
+    );
     const unsubscribe = useSyncStatus.subscribe((status, previous) => {
-      if (wantsAnotherTry && status.syncedAt !== previous.syncedAt) load();
+      if (status.syncedAt !== previous.syncedAt) showing.retry();
     });
     return () => {
-      mounted = false;
       unsubscribe();
-      held?.release();
+      showing.stop();
     };
   }, [key, type, variant, wanted]);
 

@@ -1,5 +1,5 @@
 import type { RecordKind } from '@planner/shared';
-import { and, eq, isNotNull, ne, sql as fragment } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, or, sql as fragment, type SQL } from 'drizzle-orm';
 import type { Database, Sql, Transaction } from './database';
 import { outbox, type Write } from './schema';
 
@@ -40,36 +40,34 @@ export async function dropWritesOf(
   { sql, changed }: Transaction,
   kind: RecordKind,
   id: string,
+  which?: SQL,
 ): Promise<void> {
-  await sql.delete(outbox).where(isWriteOf(kind, id));
+  await sql.delete(outbox).where(and(isWriteOf(kind, id), which));
   changed('outbox');
 }
 
-/** Puts failed writes back in the queue. A failed memory waits for the carer's own Retry. */
-export function retryFailed(
-  database: Database,
-  { memories }: { memories: boolean },
-): Promise<void> {
-  return database.write(async ({ sql, changed }) => {
-    const which = and(
-      isNotNull(outbox.problem),
-      memories ? undefined : ne(outbox.kind, 'memories'),
-    );
-    const revived = await sql
-      .update(outbox)
-      .set(FRESH_START)
-      .where(which)
-      .returning({ id: outbox.recordId });
-    if (revived.length > 0) changed('outbox');
-  });
+/** Puts those of the matching writes that have failed back in the queue. */
+export async function reviveWrites({ sql, changed }: Transaction, which?: SQL): Promise<void> {
+  const revived = await sql
+    .update(outbox)
+    .set(FRESH_START)
+    .where(and(isNotNull(outbox.problem), which))
+    .returning({ id: outbox.recordId });
+  if (revived.length > 0) changed('outbox');
 }
 
-export function retryRecord(database: Database, kind: RecordKind, id: string): Promise<void> {
-  return database.write(async ({ sql, changed }) => {
-    await sql.update(outbox).set(FRESH_START).where(isWriteOf(kind, id));
-    changed('outbox');
-  });
-}
+/** No screen offers Retry for these, so the app tries them again by itself. */
+const OUT_OF_SIGHT = or(ne(outbox.kind, 'memories'), eq(outbox.action, 'delete'));
+
+/** A failed memory waits for the carer's own Retry. */
+export const retryFailed = (database: Database, { memories }: { memories: boolean }) =>
+  database.write((transaction) => reviveWrites(transaction, memories ? undefined : OUT_OF_SIGHT));
+
+/** The memory may have failed only because its child did, so that is tried again too. */
+export const retryMemory = (database: Database, id: string) =>
+  database.write((transaction) =>
+    reviveWrites(transaction, or(isWriteOf('memories', id), OUT_OF_SIGHT)),
+  );
 
 export type QueueState = 'pending' | 'synced' | 'failed';
 

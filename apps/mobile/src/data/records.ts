@@ -8,9 +8,9 @@ import {
 } from '@planner/shared';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Database, Sql, Transaction } from './database';
-import { amendWrite, dropWrite, enqueue, FRESH_START, isWriteOf, writesOf } from './outbox';
+import { amendWrite, enqueue, isWriteOf, reviveWrites, writesOf } from './outbox';
 import { findRow, putRows, storedColumns, toStored, type Stored } from './rows';
-import { outbox, records, type AnyFields, type RecordRow } from './schema';
+import { records, type AnyFields, type RecordRow } from './schema';
 
 export class RecordGoneError extends Error {
   constructor() {
@@ -104,7 +104,7 @@ async function applyEdit(
   const { kind, id } = row;
   await putRows(transaction, [{ ...row, fields }]);
   // The edit may be the cure for an earlier write that failed, and must not wait behind it.
-  await transaction.sql.update(outbox).set(FRESH_START).where(isWriteOf(kind, id));
+  await reviveWrites(transaction, isWriteOf(kind, id));
   const last = (await writesOf(transaction.sql, kind, id)).at(-1);
   if (last?.action === 'put' && !last.sent) await amendWrite(transaction, last, { after: fields });
   else
@@ -122,6 +122,8 @@ export function deleteRecord(database: Database, kind: RecordKind, id: string): 
     const row = await findRow(transaction.sql, kind, id);
     if (!row || row.deletedAt) return;
     await putRows(transaction, [{ ...row, deletedAt: new Date().toISOString() }]);
+    // An edit that is still unsent gets another chance to be there after a Restore.
+    await reviveWrites(transaction, isWriteOf(kind, id));
     await enqueue(transaction, { kind, recordId: id, action: 'delete' });
   });
 }
@@ -141,7 +143,6 @@ async function restore(transaction: Transaction, kind: RecordKind, id: string): 
   if (row.childId) await restore(transaction, 'children', row.childId);
   if (!row.deletedAt) return;
   await putRows(transaction, [{ ...row, deletedAt: null }]);
-  const last = (await writesOf(transaction.sql, kind, id)).at(-1);
-  if (last?.action === 'delete' && !last.sent) await dropWrite(transaction, last);
-  else await enqueue(transaction, { kind, recordId: id, action: 'restore' });
+  await reviveWrites(transaction, isWriteOf(kind, id));
+  await enqueue(transaction, { kind, recordId: id, action: 'restore' });
 }

@@ -1,6 +1,6 @@
 import type { InputOf, RecordKind } from '@planner/shared';
 import { mirrorSettled } from './mirror';
-import { retryRecord } from './outbox';
+import { retryMemory } from './outbox';
 import { createRecord, deleteRecord, editRecord, restoreRecord } from './records';
 import type { Stored } from './rows';
 import { currentSession } from './session';
@@ -24,5 +24,5 @@ export const store = {
     shown(deleteRecord(currentSession().database, kind, id)),
   restore: (kind: 'children' | 'memories', id: string) =>
     shown(restoreRecord(currentSession().database, kind, id)),
-  retry: (memoryId: string) => retryRecord(currentSession().database, 'memories', memoryId),
+  retry: (memoryId: string) => retryMemory(currentSession().database, memoryId),
 };

@@ -47,6 +47,26 @@ export function deletionContract(backend: () => ContractBackend): void {
     expect((await phone.get('/api/v1/share-links')).body.links).toMatchObject([{ revoked: true }]);
   });
 
+  test('a repeated delete or restore can’t undo what another phone did meanwhile', async () => {
+    const { id } = await phone.addNote(childId);
+    const remove = () => accepted(phone.remove('memories', `${id}?writeId=first`));
+    const restore = () => accepted(phone.post(`/api/v1/memories/${id}/restore?writeId=second`));
+    await remove();
+    await restore();
+    expect(await remove()).toMatchObject({ revision: 3, deletedAt: null });
+    await accepted(phone.remove('memories', id));
+    expect(await restore()).toMatchObject({ revision: 4, deletedAt: expect.any(String) });
+    expect((await phone.remove('memories', `${id}?writeId=%00`)).status).toBe(422);
+  });
+
+  test('a memory deleted after its child stays deleted when the child is restored', async () => {
+    const { id } = await phone.addNote(childId);
+    await accepted(phone.remove('children', childId));
+    await accepted(phone.remove('memories', id));
+    await accepted(phone.restore('children', childId));
+    expect(await liveIds()).toEqual([childId]);
+  });
+
   test('restoring a memory restores its child', async () => {
     const { id } = await phone.addNote(childId);
     await accepted(phone.remove('children', childId));

@@ -8,6 +8,21 @@ import { childIdOf, conflict, mediaKeysOf, nextRevision, type StoredRecord } fro
 
 const REMEMBERED_WRITES = 16;
 
+export const isRepeat = (current: StoredRecord, writeId?: string) =>
+  writeId !== undefined && current.writeIds.includes(writeId);
+
+export const withWriteId = (current: StoredRecord | null | undefined, writeId?: string) =>
+  (current?.writeIds ?? []).concat(writeId ?? []).slice(-REMEMBERED_WRITES);
+
+/** A delete or a restore. Without its id, a repeat could undo what another phone did meanwhile. */
+export function parseLifecycleWrite(address: RecordAddress, query: URLSearchParams) {
+  const { writeId } = parseInput(writeEnvelopeSchema, {
+    writeId: query.get('writeId') ?? undefined,
+  });
+  return { ...address, writeId };
+}
+export type LifecycleWrite = ReturnType<typeof parseLifecycleWrite>;
+
 export function parseWrite(address: RecordAddress, body: unknown) {
   const fields: FieldsOf<RecordKind> = parseInput(recordSchemas[address.kind], body);
   return { ...address, ...parseInput(writeEnvelopeSchema, body), fields };
@@ -30,7 +45,7 @@ export function applyWrite(write: Write, context: WriteContext): StoredRecord {
   const { kind, id, fields, writeId } = write;
   if (current) {
     owned(current, userId);
-    if (writeId && current.writeIds.includes(writeId)) return current;
+    if (isRepeat(current, writeId)) return current;
     if (current.deletedAt) throw conflict(current);
     if (sameFields(fields, current.fields)) return current;
     if (write.baseRevision !== current.revision) throw conflict(current);
@@ -50,7 +65,7 @@ export function applyWrite(write: Write, context: WriteContext): StoredRecord {
     ...nextRevision(current, now),
     deletedAt: deletedWithChild ? now.toISOString() : null,
     deletedWithChild,
-    writeIds: (current?.writeIds ?? []).concat(writeId ?? []).slice(-REMEMBERED_WRITES),
+    writeIds: withWriteId(current, writeId),
   };
 }
 

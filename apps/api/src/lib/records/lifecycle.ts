@@ -1,5 +1,13 @@
 import { NEXT_SEQUENCE, records, shareLinks, type Db } from '@planner/db';
-import { conflict, owned, toServerRecord, type RecordAddress } from '@planner/shared/backend';
+import {
+  conflict,
+  isRepeat,
+  owned,
+  toServerRecord,
+  withWriteId,
+  type LifecycleWrite,
+  type RecordAddress,
+} from '@planner/shared/backend';
 import { and, eq, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { withAccountLock, type Account } from '../account-lock';
 
@@ -28,19 +36,34 @@ async function revise(
     .where(and(eq(records.userId, userId), isNotNull(records.fields), which));
 }
 
-export function deleteRecord({ db, userId }: Account, address: RecordAddress) {
+function changeOnce(
+  { db, userId }: Account,
+  write: LifecycleWrite,
+  change: (locked: Account, current: typeof records.$inferSelect) => Promise<void>,
+) {
   return withAccountLock({ db, userId }, async (tx) => {
     const locked = { db: tx, userId };
-    const current = await ownRecord(locked, address);
-    if (current.deletedAt) return toServerRecord(current);
+    const current = await ownRecord(locked, write);
+    if (isRepeat(current, write.writeId)) return toServerRecord(current);
+    await change(locked, current);
+    // Either way the record's state is now its own, and no longer follows its child's.
+    await tx
+      .update(records)
+      .set({ writeIds: withWriteId(current, write.writeId), deletedWithChild: false })
+      .where(at(write));
+    return toServerRecord(await ownRecord(locked, write));
+  });
+}
+
+export function deleteRecord(account: Account, write: LifecycleWrite) {
+  return changeOnce(account, write, async (locked, current) => {
+    if (current.deletedAt) return;
     const deletedAt = new Date().toISOString();
-    await revise(locked, at(address), { deletedAt });
-    if (address.kind === 'children') {
-      const itsLiveRecords = and(eq(records.childId, address.id), isNull(records.deletedAt));
-      await revise(locked, itsLiveRecords, { deletedAt, deletedWithChild: true });
-      await endLinks(tx, userId, address.id);
-    }
-    return toServerRecord(await ownRecord(locked, address));
+    await revise(locked, at(write), { deletedAt });
+    if (write.kind !== 'children') return;
+    const itsLiveRecords = and(eq(records.childId, write.id), isNull(records.deletedAt));
+    await revise(locked, itsLiveRecords, { deletedAt, deletedWithChild: true });
+    await endLinks(locked.db, locked.userId, write.id);
   });
 }
 
@@ -52,10 +75,8 @@ async function endLinks(tx: Db, userId: string, childId: string): Promise<void> 
 }
 
 /** A memory can't come back without its child, nor a child without what was deleted with it. */
-export function restoreRecord({ db, userId }: Account, address: RecordAddress) {
-  return withAccountLock({ db, userId }, async (tx) => {
-    const locked = { db: tx, userId };
-    const current = await ownRecord(locked, address);
+export function restoreRecord(account: Account, write: LifecycleWrite) {
+  return changeOnce(account, write, async (locked, current) => {
     if (!current.fields) throw conflict(current);
     const child = await ownRecord(locked, { kind: 'children', id: current.childId ?? current.id });
     if (!child.fields) throw conflict(current);
@@ -68,8 +89,7 @@ export function restoreRecord({ db, userId }: Account, address: RecordAddress) {
         alive,
       );
     }
-    await revise(locked, and(at(address), isNotNull(records.deletedAt)), alive);
-    return toServerRecord(await ownRecord(locked, address));
+    await revise(locked, and(at(write), isNotNull(records.deletedAt)), alive);
   });
 }
 

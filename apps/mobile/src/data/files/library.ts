@@ -6,14 +6,6 @@ import { createDownloader, type DownloadApi } from './downloads';
 export type MediaType = 'photo' | 'voice';
 type Bytes = Uint8Array<ArrayBuffer>;
 
-// How long a smaller copy is waited for when a larger one is already here.
-const PATIENCE_MS = 2500;
-const STAND_INS = {
-  thumb: ['display', 'original'],
-  display: ['original', 'thumb'],
-  original: [],
-} as const;
-
 interface LibraryParts {
   folder: MediaFolder;
   api: DownloadApi;
@@ -29,29 +21,34 @@ export function createMediaLibrary({ folder, api, sha256 }: LibraryParts) {
   };
   const arriving = new Map<string, Promise<Bytes>>();
   // A file that was just picked is named by no draft or memory for a moment.
-  const keptThisRun = new Set<string>();
-  let removing: Promise<unknown> = Promise.resolve();
+  const spared = new Set<string>();
+  let closed = false;
+
+  // Changes to the folder take turns, so that no removal can overtake a write of the same file.
+  let queue: Promise<unknown> = Promise.resolve();
+  function inTurn(change: () => Promise<void>): Promise<void> {
+    const done = queue.then(() => {
+      if (closed) throw new Error('You are signed out.');
+      return change();
+    });
+    queue = Promise.allSettled([done]);
+    return done;
+  }
 
   function download(key: string, type: MediaType, variant: MediaVariant): Promise<Bytes> {
     const name = mediaFileName(key, type, variant);
     const arrival =
       arriving.get(name) ??
       downloaders[type === 'voice' ? 'original' : variant](key)
-        .then((bytes) => folder.write(name, bytes).then(() => bytes))
+        .then((bytes) => inTurn(() => folder.write(name, bytes)).then(() => bytes))
         .finally(() => arriving.delete(name));
     arriving.set(name, arrival);
     return arrival;
   }
 
-  async function openFirst(key: string, type: MediaType, variants: readonly MediaVariant[]) {
-    for (const variant of variants) {
-      const file = await folder.open(mediaFileName(key, type, variant));
-      if (file) return file;
-    }
-    return null;
-  }
-
   return {
+    download,
+
     async keep(bytes: Bytes, type: MediaType): Promise<string> {
       const thing = type === 'photo' ? 'photo' : 'recording';
       if (bytes.length === 0) throw new Error(`That ${thing} is empty.`);
@@ -60,9 +57,8 @@ export function createMediaLibrary({ folder, api, sha256 }: LibraryParts) {
       }
       const digest = new Uint8Array(await sha256(bytes));
       const key = Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-      keptThisRun.add(key);
-      await removing;
-      await folder.write(mediaFileName(key, type), bytes);
+      spared.add(key);
+      await inTurn(() => folder.write(mediaFileName(key, type), bytes));
       return key;
     },
 
@@ -79,31 +75,27 @@ export function createMediaLibrary({ folder, api, sha256 }: LibraryParts) {
       );
     },
 
-    /** `isStandIn` marks another size of the photo, shown because this one can't be had yet. */
-    async open(key: string, type: MediaType, variant: MediaVariant) {
-      const here = await openFirst(key, type, [variant]);
-      if (here) return { ...here, isStandIn: false };
-      const standIn = await openFirst(key, type, STAND_INS[variant]);
-      const arrival = download(key, type, variant);
-      await (standIn ? Promise.race([Promise.allSettled([arrival]), pause()]) : arrival);
-      const arrived = await openFirst(key, type, [variant]);
-      if (arrived) standIn?.release();
-      const file = arrived ?? standIn;
-      if (!file) throw new Error('This file could not be saved on this device.');
-      return { ...file, isStandIn: !arrived };
+    /** Null unless the file is on this device. */
+    open: (key: string, type: MediaType, variant: MediaVariant) =>
+      folder.open(mediaFileName(key, type, variant)),
+
+    /** Keeps these files from the sweep until the app next starts. */
+    spare: (keys: readonly string[]) => keys.forEach((key) => spared.add(key)),
+
+    async removeAllBut(listNamedKeys: () => Promise<string[]>): Promise<void> {
+      // Files before names, so that one which arrives meanwhile is not judged by older names.
+      const names = await folder.list();
+      const named = new Set(await listNamedKeys());
+      for (const name of names.filter((file) => !named.has(keyOfFile(file)))) {
+        await inTurn(async () => (spared.has(keyOfFile(name)) ? undefined : folder.remove(name)));
+      }
     },
 
-    async removeAllBut(namedKeys: ReadonlySet<string>): Promise<void> {
-      for (const name of await folder.list()) {
-        const key = keyOfFile(name);
-        if (namedKeys.has(key) || keptThisRun.has(key) || arriving.has(name)) continue;
-        const removal = folder.remove(name);
-        removing = Promise.allSettled([removal]);
-        await removal;
-      }
+    /** After this no late download can put a file back in a folder that has been erased. */
+    async close(): Promise<void> {
+      closed = true;
+      await queue;
     },
   };
 }
 export type MediaLibrary = ReturnType<typeof createMediaLibrary>;
-
-const pause = () => new Promise((wake) => setTimeout(wake, PATIENCE_MS));

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { isOnline, onReconnect } from '@/device/network';
 import { ApiError } from '../apiError';
 import { retryFailed } from '../outbox';
-import type { Sending, SyncContext } from './push';
+import type { Sending, SyncContext } from './context';
 import { syncOnce } from './round';
 
 const POLL_MS = 60_000;

@@ -2,9 +2,10 @@ import { RECORD_KINDS, type ChangesPage } from '@planner/shared';
 import { and, inArray } from 'drizzle-orm';
 import type { Transaction } from '../database';
 import { readValue, writeValue } from '../keyValues';
+import { enqueue, reviveWrites } from '../outbox';
 import { putRows, rowFromServer, type RowInput } from '../rows';
 import { outbox, records } from '../schema';
-import type { SyncContext } from './push';
+import type { SyncContext } from './context';
 import { doubtEverything, reconcileWithRestored, resendUnconfirmed } from './restoredServer';
 import { settle } from './settle';
 
@@ -46,9 +47,14 @@ async function applyPage(transaction: Transaction, page: ChangesPage): Promise<v
     else if (row?.unconfirmed) await reconcileWithRestored(transaction, row, record);
     // The reply to a queued write brings its record up to date, and says whether it was applied.
     else if (hasQueuedWrites.has(record.id)) continue;
+    // Deleted here before the server was known to have it: an earlier try arrived after all.
+    else if (row?.deletedAt && row.revision === null)
+      await enqueue(transaction, { kind, recordId: record.id, action: 'delete' });
     else if (record.revision !== row?.revision) rows.push(rowFromServer(kind, record));
   }
   await putRows(transaction, rows);
+  // A failed write would get no reply, and would hide this news of its record for good.
+  if (queued.length > 0) await reviveWrites(transaction, inArray(outbox.recordId, ids));
 
   if (recovering && !page.hasMore) await resendUnconfirmed(transaction);
   if (recovering) await writeValue(sql, RECOVERING, page.hasMore);

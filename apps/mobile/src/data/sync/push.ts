@@ -1,55 +1,56 @@
-import type { ServerRecord } from '@planner/shared';
-import { and, eq, isNull, lt, notExists, or } from 'drizzle-orm';
+import { and, eq, isNull, lt, lte, ne, notExists, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import type { MediaFolder } from '@/device/mediaFolder';
-import type { Api } from '../api';
 import { ApiError } from '../apiError';
-import type { Database, Sql } from '../database';
-import { mediaFileName } from '../mediaNames';
-import { amendWrite, dropWrite, enqueue } from '../outbox';
+import type { Sql, Transaction } from '../database';
+import { amendWrite, dropWrite, dropWritesOf, FRESH_START } from '../outbox';
 import { findRow } from '../rows';
-import { outbox, type RecordRow, type Write } from '../schema';
+import { outbox, type Write } from '../schema';
+import type { SyncContext } from './context';
+import { send } from './send';
 import { settle } from './settle';
 
 const MAX_RETRIES = 5;
-const FIRST_BACKOFF_MS = 2000;
-
-export interface Sending {
-  recordId: string;
-  /** From 0 to 1, over all of a memory's files. */
-  progress: number;
-}
-
-export interface SyncContext {
-  database: Database;
-  api: Api;
-  media: Pick<MediaFolder, 'read'>;
-  now(): number;
-  onSending(sending: Sending | null): void;
-}
+const backoffAfter = (failures: number) => 1000 * 2 ** failures;
 
 /**
  * Sends queued writes in order. It resolves with the time at which one wants its next try, or null
  * when none is waiting, and throws when the server can't be asked at all.
  */
 export async function push(context: SyncContext): Promise<number | null> {
+  const { database, now } = context;
   for (;;) {
-    const next = await context.database.write(async ({ sql }) => {
+    const next = await database.write(async ({ sql }) => {
       const write = await nextWrite(sql);
-      if (!write || write.retryAt > context.now()) return { waitUntil: write?.retryAt ?? null };
-      await sql.update(outbox).set({ sent: true }).where(eq(outbox.position, write.position));
+      if (!write || mustWait(write, now())) return { waitUntil: write?.retryAt ?? null };
+      if (!write.sent)
+        await sql.update(outbox).set({ sent: true }).where(eq(outbox.position, write.position));
       return { write, row: await findRow(sql, write.kind, write.recordId) };
     });
     if (!next.write) return next.waitUntil;
+    const { write, row } = next;
     try {
-      await deliver(context, next.write, next.row);
+      const record = await send(context, write, row);
+      await database.write(async (transaction) => {
+        // A deletion can overtake failed writes, which must not then undo it.
+        await dropWritesOf(
+          transaction,
+          write.kind,
+          write.recordId,
+          lte(outbox.position, write.position),
+        );
+        await settle(transaction, write.kind, record);
+      });
     } catch (error) {
-      await recordFailure(context, next.write, next.row, error);
+      await recordFailure(context, write, error);
     } finally {
       context.onSending(null);
     }
   }
 }
+
+/** A wait longer than its backoff means that the clock has been put back. */
+const mustWait = ({ retryAt, failures }: Write, now: number) =>
+  retryAt > now && retryAt - now <= backoffAfter(failures);
 
 /** A failed write holds up only its own record, and never that record's deletion. */
 function nextWrite(sql: Sql): Promise<Write | undefined> {
@@ -69,87 +70,43 @@ function nextWrite(sql: Sql): Promise<Write | undefined> {
     .get();
 }
 
-async function deliver(
-  context: SyncContext,
-  write: Write,
-  row: RecordRow | undefined,
-): Promise<void> {
-  const { api, database } = context;
-  const { kind, recordId } = write;
-  context.onSending({ recordId, progress: 0 });
-  const record = await (write.action === 'put'
-    ? putWithMedia(context, write, row)
-    : api[write.action === 'delete' ? 'deleteRecord' : 'restoreRecord'](kind, recordId));
-  await database.write(async (transaction) => {
-    await dropWrite(transaction, write);
-    await settle(transaction, kind, record);
-  });
-}
-
-/** The server says which files it lacks, so none is uploaded twice and none is assumed to be there. */
-async function putWithMedia(
-  { api, media, onSending }: SyncContext,
-  write: Write,
-  row: RecordRow | undefined,
-): Promise<ServerRecord> {
-  const { kind, recordId, writeId, after } = write;
-  const put = () =>
-    api.putRecord(kind, recordId, {
-      ...after,
-      writeId,
-      createdAt: row?.createdAt,
-      baseRevision: row?.revision,
-    });
-  try {
-    return await put();
-  } catch (error) {
-    const missing = error instanceof ApiError ? error.reply?.missing : undefined;
-    if (!missing || !after || !('type' in after)) throw error;
-    for (const [done, key] of missing.entries()) {
-      const bytes = await media.read(mediaFileName(key, after.type));
-      if (!bytes)
-        throw new ApiError('refused', 'A photo or recording in it is no longer on this device.');
-      await api.uploadMedia(bytes, (fraction) =>
-        onSending({ recordId, progress: (done + fraction) / missing.length }),
-      );
-    }
-    return put();
-  }
-}
-
-function recordFailure(
-  { database, now }: SyncContext,
-  write: Write,
-  row: RecordRow | undefined,
-  error: unknown,
-): Promise<void> {
+function recordFailure({ database, now }: SyncContext, write: Write, error: unknown) {
   const { problem, status, reply } = error instanceof ApiError ? error : new ApiError('failed', '');
   if (problem !== 'failed' && problem !== 'refused') throw error;
   const message = error instanceof Error ? error.message : String(error);
 
   return database.write(async (transaction) => {
-    if (reply?.current) return settle(transaction, write.kind, reply.current);
-    if (status === 404 && write.action !== 'put') {
-      // The server never had the record: there is nothing to delete, and to restore is to create.
-      await dropWrite(transaction, write);
-      if (write.action === 'restore' && row) {
-        await enqueue(transaction, {
-          kind: row.kind,
-          recordId: row.id,
-          action: 'put',
-          after: row.fields,
-        });
-      }
-      return;
+    if (reply?.current) {
+      // An edit is merged and sent again. A restore that is turned down is turned down for good.
+      if (write.action !== 'put') await dropWrite(transaction, write);
+      return settle(transaction, write.kind, reply.current);
     }
-    if (problem === 'refused')
-      return amendWrite(transaction, write, { problem: message, sent: false });
+    if (status === 404 && write.action !== 'put') return startOver(transaction, write);
+    if (problem === 'refused') {
+      const reason = status === 404 ? 'Its child’s profile has not been backed up yet.' : message;
+      return amendWrite(transaction, write, { problem: reason, sent: false });
+    }
     const failures = write.failures + 1;
-    const retryAt = now() + FIRST_BACKOFF_MS * 2 ** write.failures;
+    const retryAt = now() + backoffAfter(failures);
     return amendWrite(
       transaction,
       write,
       failures > MAX_RETRIES ? { failures, problem: message } : { failures, retryAt },
     );
+  });
+}
+
+/** The server never had the record: there is nothing to delete, and to restore is to create. */
+async function startOver(transaction: Transaction, write: Write): Promise<void> {
+  const { kind, recordId, position } = write;
+  const row = await findRow(transaction.sql, kind, recordId);
+  if (!row || row.deletedAt) return dropWritesOf(transaction, kind, recordId);
+  await dropWritesOf(transaction, kind, recordId, ne(outbox.position, position));
+  await amendWrite(transaction, write, {
+    ...FRESH_START,
+    writeId: transaction.newId(),
+    action: 'put',
+    after: row.fields,
+    sent: false,
   });
 }

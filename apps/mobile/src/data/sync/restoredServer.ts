@@ -2,7 +2,7 @@ import { sameFields, type LiveRecord, type RecordKind } from '@planner/shared';
 import { desc, eq } from 'drizzle-orm';
 import type { Transaction } from '../database';
 import { dropWritesOf, enqueue, writesOf } from '../outbox';
-import { putRows, rowFromServer, type RowInput } from '../rows';
+import { findRow, putRows, rowFromServer, type RowInput } from '../rows';
 import { records, type AnyFields, type RecordRow } from '../schema';
 import { settle } from './settle';
 
@@ -56,6 +56,12 @@ async function resend(
   if (!theirs || !sameFields(row.fields, theirs.fields)) {
     await enqueue(transaction, { ...target, action: 'put', before, after: row.fields });
   }
-  if (row.deletedAt && !theirs?.deletedAt)
+  if (row.deletedAt && !theirs?.deletedAt && !(await wentWithChild(transaction, row)))
     await enqueue(transaction, { ...target, action: 'delete' });
+}
+
+/** Its child's deletion will take it again. One of its own would outlast the child's Restore. */
+async function wentWithChild({ sql }: Transaction, { childId, deletedAt }: RecordRow) {
+  const child = childId ? await findRow(sql, 'children', childId) : undefined;
+  return Boolean(child?.deletedAt && child.deletedAt === deletedAt);
 }

@@ -1,7 +1,8 @@
 import { readValue, writeValue } from '../keyValues';
 import type { Database } from '../database';
+import type { SyncContext } from './context';
 import { pull } from './pull';
-import { push, type SyncContext } from './push';
+import { push } from './push';
 
 const CAUGHT_UP = 'sync.caughtUp';
 

@@ -1,6 +1,6 @@
-import { parseWrite, recordAddress } from '@planner/shared/backend';
+import { parseLifecycleWrite, parseWrite, recordAddress } from '@planner/shared/backend';
 import { authenticate } from '@/lib/auth/sessions';
-import { json, readJson, route } from '@/lib/http';
+import { json, queryOf, readJson, route } from '@/lib/http';
 import { deleteRecord } from '@/lib/records/lifecycle';
 import { putRecord } from '@/lib/records/put';
 
@@ -12,5 +12,6 @@ export const PUT = route(async (request, path) => {
 
 export const DELETE = route(async (request, path) => {
   const caller = await authenticate(request);
-  return json(await deleteRecord(caller, recordAddress(path)));
+  const write = parseLifecycleWrite(recordAddress(path), queryOf(request));
+  return json(await deleteRecord(caller, write));
 });
