@@ -41,7 +41,7 @@
     - Ask them to give everyone a spoon, saying "one for you" each time.
     - Pair up the shoes by the door, and talk about big ones and little ones.
     - Hold up fingers when you sing a counting song, so that the number can be seen.
-  activityIds: [whose-lid-is-this, a-spoon-for-every-cup, big-shoe-little-shoe]
+  activityIds: [whose-lid-is-this, short-tail-long-tail, big-shoe-little-shoe]
 
 - band: 18-23
   area: world
@@ -59,4 +59,4 @@
     - Say what you see, such as "round and round", and don't worry about what the picture is.
     - Leave a spoon and a bowl next to a soft toy, and see what happens.
     - Give them a tub of water and a brush to paint an outside wall. Stay within reach, and empty it afterwards.
-  activityIds: [nibble-my-hand-pie, inside-the-scribble-box, park-percussion]
+  activityIds: [wibble-wobble-pudding, inside-the-scribble-box, park-percussion]

@@ -5,7 +5,7 @@
     - Get face to face before you speak, so that they can watch your lips.
     - Answer each coo as if it were news. "Did you? And then what?"
     - Switch off the radio or television for a while, so that your voice is easy to pick out.
-  activityIds: [raspberry-replies, whispered-news, beep-beep-feet]
+  activityIds: [raspberry-replies, whispered-news, putt-putt-motorboat]
 
 - band: 3-5
   area: personal

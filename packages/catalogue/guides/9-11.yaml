@@ -59,4 +59,4 @@
     - Do action songs slowly, and keep to one action for the whole song.
     - Turn a pan and a box upside down, and let them slap each to hear the difference.
     - Before you wipe the tray, draw one line in the mess and see if they add to it.
-  activityIds: [raspberry-dots, tabletop-drummer, humptys-great-fall]
+  activityIds: [raspberry-dots, saucepan-and-spoon, humptys-great-fall]

@@ -180,7 +180,7 @@
   emoji: 🦴
   summary: Uncover buried spoon bones with a brush, without pulling them out too soon.
   minAgeMonths: 32
-  maxAgeMonths: 55
+  maxAgeMonths: 49
   minutes: 15
   prepMinutes: 4
   mess: lots

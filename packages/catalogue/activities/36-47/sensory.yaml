@@ -269,7 +269,7 @@
     - Take a big step away after each one that they catch. Keep the whisper just as soft.
     - When they can no longer hear, drop a leaf to mark the place.
     - Have them cup their hands behind their ears and try again. Can you go any further now?
-    - Carry on in a soft talking voice and mark that too, then let them do the whispering.
+    - Mark the new place with a second leaf, then let them do the whispering.
   say: Did my word reach you, or did it fall in the grass?
   easier: Use only two animals, which they answer with an action.
   harder: Try with their back turned or their hood up, and guess first where the third leaf will go.
