@@ -63,3 +63,8 @@ export function listInWords(items: readonly string[], joiner = 'and'): string {
   if (items.length < 2) return items.join('');
   return `${items.slice(0, -1).join(', ')} ${joiner} ${items.at(-1)}`;
 }
+
+/** A recording's length, as "0:07" or "4:30". */
+export function lengthInWords(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+}

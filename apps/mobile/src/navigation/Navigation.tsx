@@ -6,12 +6,14 @@ import { ActivityScreen } from '@/screens/ActivityScreen';
 import { AreaGuideScreen } from '@/screens/AreaGuideScreen';
 import { EditActivityScreen, NewActivityScreen } from '@/screens/BuilderScreen';
 import { AddChildScreen, EditChildScreen } from '@/screens/ChildScreen';
+import { ExportScreen } from '@/screens/ExportScreen';
 import { GalleryScreen } from '@/screens/GalleryScreen';
 import { HiddenIdeasScreen } from '@/screens/HiddenIdeasScreen';
 import { HowChildrenLearnScreen } from '@/screens/HowChildrenLearnScreen';
 import { IdeasScreen } from '@/screens/IdeasScreen';
 import { NewMemoryScreen } from '@/screens/NewMemoryScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
+import { RecapScreen } from '@/screens/RecapScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { usePalette } from '@/theme/useTheme';
 import { linking, type StackParams } from './routes';
@@ -41,6 +43,8 @@ export function Navigation({ signedIn }: { signedIn: boolean }) {
             <Stack.Screen name="EditActivity" component={EditActivityScreen} />
             <Stack.Screen name="NewMemory" component={NewMemoryScreen} />
             <Stack.Screen name="AreaGuide" component={AreaGuideScreen} />
+            <Stack.Screen name="Recap" component={RecapScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="HowChildrenLearn" component={HowChildrenLearnScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />

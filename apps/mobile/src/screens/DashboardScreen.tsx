@@ -14,6 +14,7 @@ import { LastIdeas, NewThisMonth } from '@/features/ideas/DashboardIdeas';
 import { TodayHero } from '@/features/ideas/TodayHero';
 import { WeekOfPlay } from '@/features/learning/WeekOfPlay';
 import { RecentMemories } from '@/features/memories/RecentMemories';
+import { NewRecap } from '@/features/recaps/NewRecap';
 import { ReminderRow } from '@/features/reminders/ReminderRow';
 
 export function DashboardScreen() {
@@ -33,6 +34,7 @@ export function DashboardScreen() {
           <ChildChips canAdd />
           <TodayHero child={child} />
           <ChildNotices child={child} />
+          <NewRecap child={child} />
           {library && <LastIdeas child={child} library={library} />}
           {library && <NewThisMonth child={child} library={library} />}
           {library && <WeekOfPlay child={child} library={library} />}

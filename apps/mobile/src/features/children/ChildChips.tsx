@@ -4,8 +4,14 @@ import { Inline } from '@/components/Stack';
 import { AVATAR_PICTURES } from './labels';
 import { chosenChildId, useActiveChild, useChildren } from './useChildren';
 
+interface ChildChipsProps {
+  canAdd?: boolean;
+  /** Adds a chip for all the children at once. */
+  all?: { selected: boolean; onChange(selected: boolean): void };
+}
+
 /** Switches the child that every screen is about. */
-export function ChildChips({ canAdd }: { canAdd?: boolean }) {
+export function ChildChips({ canAdd, all }: ChildChipsProps) {
   const navigation = useNavigation();
   const children = useChildren();
   const active = useActiveChild();
@@ -19,10 +25,21 @@ export function ChildChips({ canAdd }: { canAdd?: boolean }) {
             role="radio"
             label={name}
             picture={AVATAR_PICTURES[avatar]}
-            selected={id === active?.id}
-            onPress={() => chosenChildId.set(id)}
+            selected={id === active?.id && !all?.selected}
+            onPress={() => {
+              all?.onChange(false);
+              return chosenChildId.set(id);
+            }}
           />
         ))}
+        {all && (
+          <Chip
+            role="radio"
+            label="All children"
+            selected={all.selected}
+            onPress={() => all.onChange(true)}
+          />
+        )}
       </Inline>
       {canAdd && (
         <Chip

@@ -13,9 +13,13 @@ export function WithChild({
   title: string;
   children(child: Child): ReactNode;
 }) {
-  const navigation = useNavigation();
   const child = useActiveChild();
   if (child) return <Fragment key={child.id}>{children(child)}</Fragment>;
+  return <NoChildYet title={title} />;
+}
+
+export function NoChildYet({ title }: { title: string }) {
+  const navigation = useNavigation();
   return (
     <Screen
       title={title}
