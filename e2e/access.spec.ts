@@ -20,7 +20,7 @@ test('the layout check finds each kind of fault', async ({ page }) => {
   await page.setContent(`<body style="font: 16px/20px sans-serif">
     <p dir="auto" style="width: 120px; overflow: hidden; white-space: nowrap">Fits at first</p>
     <p dir="auto" style="width: 80px; overflow-wrap: break-word">Squeezed</p>
-    <p dir="auto" style="height: 20px; width: 120px; margin: 0">Upper words</p>
+    <p dir="auto" style="height: 20px; width: 120px; margin: 0">Up on top</p><p style="height: 20px; margin: 0"></p>
     <p dir="auto" style="margin: 0">Lower</p>
     <p dir="auto" style="white-space: nowrap">A line that never wraps, at any size</p>`);
   expect(await page.evaluate(layoutFaults)).toEqual([]);

@@ -35,10 +35,10 @@ export function layoutFaults(): string[] {
     /auto|scroll/.test(getComputedStyle(element)[way]) && !element.matches('textarea');
   const ancestorsOf = (element: Element | null): Element[] =>
     element ? [element, ...ancestorsOf(element.parentElement)] : [];
-  const linesOf = (node: Node, from = 0, to = node.textContent!.length) => {
+  const linesOf = (node: Node, { 0: word, index }: RegExpExecArray) => {
     const range = new Range();
-    range.setStart(node, from);
-    range.setEnd(node, to);
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
     return [...range.getClientRects()].filter(({ width }) => width > 0);
   };
 
@@ -67,19 +67,20 @@ export function layoutFaults(): string[] {
       if (isShortened && !control) faults.add(`Cut short: “${words}”`);
       if (isShortened) continue;
 
+      const boxes = [...node.textContent!.matchAll(/\S+/g)].flatMap((word) => linesOf(node, word));
       const frame = (control ?? element.parentElement!).getBoundingClientRect();
-      for (const { x, y, width, height } of linesOf(node)) {
-        // A font's box is taller than its letters, and a line may end in a hanging space.
-        const line = new DOMRect(x + 1, y + height / 4, width - height / 4, height / 2);
+      for (const { x, y, width, height } of boxes) {
+        // A font's box is taller than its letters.
+        const line = new DOMRect(x + 1, y + height / 4, width - 2, height / 2);
         if (!isOnShelf && (line.left < 0 || line.right > innerWidth))
           faults.add(`Off the screen: “${words}”`);
         if (line.left < frame.left || line.right > frame.right || line.bottom > frame.bottom)
           faults.add(`Outside its box: “${words}”`);
         placed.push({ words, layer, element, line });
       }
-      for (const { 0: word, index } of node.textContent!.matchAll(/\p{L}+/gu)) {
-        if (word.length <= LONGEST_UNBROKEN_WORD && linesOf(node, index, index + word.length)[1])
-          faults.add(`Broken across lines: “${word}” in “${words}”`);
+      for (const word of node.textContent!.matchAll(/\p{L}+/gu)) {
+        if (word[0].length <= LONGEST_UNBROKEN_WORD && linesOf(node, word).length > 1)
+          faults.add(`Broken across lines: “${word[0]}” in “${words}”`);
       }
     }
   }

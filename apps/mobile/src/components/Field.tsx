@@ -53,6 +53,7 @@ export function TextField({
   error,
   icon,
   trailing,
+  onFocus,
   onBlur,
   style,
   ...input
@@ -73,7 +74,10 @@ export function TextField({
           aria-invalid={Boolean(error)}
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.muted}
-          onFocus={() => setFocused(true)}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);

@@ -7,6 +7,7 @@ import { Card } from './Card';
 import { Picture } from './Picture';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
+import { useLargeText } from './useLargeText';
 
 interface NoticeProps {
   picture: string;
@@ -18,10 +19,11 @@ interface NoticeProps {
 }
 
 export function Notice({ picture, title, text, tone = 'sky', children }: NoticeProps) {
+  const large = useLargeText();
   return (
     <Card tone={tone}>
       <Inline style={styles.top}>
-        <Picture name={picture} size={28} />
+        {!large && <Picture name={picture} size={28} />}
         <Stack gap="xs" grow>
           {title && <Text variant="label">{title}</Text>}
           <Text variant="small">{text}</Text>

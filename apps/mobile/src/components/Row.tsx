@@ -9,6 +9,7 @@ import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { attempt } from './toast';
+import { useLargeText } from './useLargeText';
 
 interface RowProps {
   title: string;
@@ -23,10 +24,12 @@ interface RowProps {
 
 export function Row({ title, detail, picture, tone, onPress, trailing, ...aria }: RowProps) {
   const { press } = useSinglePress(() => onPress?.());
+  const large = useLargeText();
+  const style = [styles.row, large && styles.wraps];
   const content = (
     <>
-      {picture && <PictureTile name={picture} tone={tone} size={40} />}
-      <Stack grow style={styles.words}>
+      {picture && !large && <PictureTile name={picture} tone={tone} size={40} />}
+      <Stack style={[styles.words, large && styles.wideWords]}>
         <Text variant="label">{title}</Text>
         {detail ? (
           <Text variant="small" colour="muted">
@@ -37,9 +40,9 @@ export function Row({ title, detail, picture, tone, onPress, trailing, ...aria }
       {trailing ?? (onPress && <Icon name="forward" colour="muted" size={18} />)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Tappable onPress={press} style={styles.row} {...aria}>
+    <Tappable onPress={press} style={style} {...aria}>
       {content}
     </Tappable>
   );
@@ -74,6 +77,9 @@ const styles = StyleSheet.create({
     minHeight: size.button,
     paddingVertical: space.md,
   },
-  words: { gap: 1 },
+  wraps: { flexWrap: 'wrap' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
+  // Leaves room beside it for a switch, and sends a button to the next line.
+  wideWords: { flexBasis: '72%' },
   toggle: { height: 30, width: 52 },
 });

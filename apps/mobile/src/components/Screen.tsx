@@ -12,8 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 import { IconButton } from './Button';
-import { Stack } from './Stack';
+import { Inline, Stack } from './Stack';
 import { Text } from './Text';
+import { useLargeText } from './useLargeText';
 
 interface FrameProps {
   title?: string;
@@ -32,37 +33,54 @@ function useGoBack(): (() => void) | null {
   return stacked ? () => navigation.goBack() : null;
 }
 
-function Frame({ title, subtitle, actions, footer, children }: FrameProps) {
+type BodyProps = Omit<FrameProps, 'children'> & {
+  /** Given the part of the header that scrolls with the body, if any does. */
+  body(heading: ReactNode): ReactNode;
+};
+
+function Frame({ title, subtitle, actions, footer, body }: BodyProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const inTabs = useContext(NavigationContext)?.getState().type === 'tab';
   const paddingBottom = inTabs ? 0 : insets.bottom;
+  // Large titles would leave a small phone no room, so they scroll away. Back stays put.
+  const scrollsAway = useLargeText();
+  const titles = (title || subtitle) && (
+    <Stack grow={!scrollsAway} style={styles.titles}>
+      {title ? (
+        <Text variant={goBack ? 'heading' : 'title'} aria-level={1}>
+          {title}
+        </Text>
+      ) : null}
+      {subtitle ? (
+        <Text variant="small" colour="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+  const hasBar = goBack || (!scrollsAway && (titles || actions));
+  const heading = scrollsAway && (titles || (!goBack && actions)) && (
+    <Inline wrap style={styles.heading}>
+      {titles}
+      {!goBack && actions}
+    </Inline>
+  );
   return (
     <KeyboardAvoidingView
       behavior={Platform.OS === 'web' ? undefined : 'padding'}
       style={styles.ground}
     >
       <View style={[styles.column, { paddingTop: insets.top, paddingBottom }]}>
-        {(title || goBack || actions) && (
+        {hasBar ? (
           <View style={styles.header}>
             {goBack && <IconButton icon="back" label="Back" onPress={goBack} />}
-            <Stack grow style={styles.titles}>
-              {title ? (
-                <Text variant={goBack ? 'heading' : 'title'} aria-level={1} numberOfLines={2}>
-                  {title}
-                </Text>
-              ) : null}
-              {subtitle ? (
-                <Text variant="small" colour="muted" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Stack>
+            {(!scrollsAway && titles) || <Stack grow />}
             {actions}
           </View>
-        )}
-        {children}
+        ) : null}
+        {body(heading || null)}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
@@ -72,15 +90,19 @@ function Frame({ title, subtitle, actions, footer, children }: FrameProps) {
 export function Screen({ children, ...frame }: FrameProps) {
   const styles = useStyles();
   return (
-    <Frame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        tabIndex={0}
-      >
-        {children}
-      </ScrollView>
-    </Frame>
+    <Frame
+      {...frame}
+      body={(heading) => (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          tabIndex={0}
+        >
+          {heading}
+          {children}
+        </ScrollView>
+      )}
+    />
   );
 }
 
@@ -92,16 +114,24 @@ export function ListScreen<Item>({
 }: FrameProps & { list: FlatListProps<Item> }) {
   const styles = useStyles();
   return (
-    <Frame {...frame}>
-      <FlatList
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={8}
-        windowSize={5}
-        contentContainerStyle={[styles.content, styles.list]}
-        ListHeaderComponent={<Stack>{children}</Stack>}
-        {...list}
-      />
-    </Frame>
+    <Frame
+      {...frame}
+      body={(heading) => (
+        <FlatList
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={8}
+          windowSize={5}
+          contentContainerStyle={[styles.content, styles.list]}
+          ListHeaderComponent={
+            <Stack>
+              {heading}
+              {children}
+            </Stack>
+          }
+          {...list}
+        />
+      )}
+    />
   );
 }
 
@@ -116,7 +146,8 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.lg,
     paddingBottom: space.sm,
   },
-  titles: { gap: 0 },
+  heading: { justifyContent: 'space-between' },
+  titles: { gap: 0, flexShrink: 1 },
   content: {
     flexGrow: 1,
     gap: space.lg,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { radius } from '@/theme/tokens';
@@ -21,12 +22,13 @@ export function Select<Value extends string | number>({
   onChange,
   ...field
 }: SelectProps<Value>) {
-  const { box, input } = useFieldStyles();
+  const { box, focused, wrong, input } = useFieldStyles();
+  const [hasFocus, setHasFocus] = useState(false);
   const styles = useStyles();
   const text = { ...input, ...styles.text };
   return (
     <Field {...field}>
-      <View style={[box, styles.box]}>
+      <View style={[box, styles.box, hasFocus && focused, Boolean(field.error) && wrong]}>
         <PickerSelect
           items={[...options]}
           value={value}
@@ -35,7 +37,11 @@ export function Select<Value extends string | number>({
           placeholder={{}}
           useNativeAndroidPickerStyle={false}
           Icon={Chevron}
-          pickerProps={{ accessibilityLabel: field.label }}
+          pickerProps={{
+            accessibilityLabel: field.label,
+            onFocus: () => setHasFocus(true),
+            onBlur: () => setHasFocus(false),
+          }}
           touchableWrapperProps={{ accessibilityLabel: field.label, accessibilityRole: 'button' }}
           style={{
             inputIOS: text,
@@ -50,12 +56,7 @@ export function Select<Value extends string | number>({
   );
 }
 
-const WEB_SELECT = {
-  appearance: 'none',
-  borderWidth: 0,
-  outlineStyle: 'auto',
-  borderRadius: radius.tile,
-} as object;
+const WEB_SELECT = { appearance: 'none', borderWidth: 0, textOverflow: 'ellipsis' } as object;
 
 const useStyles = themedStyles((palette) => ({
   box: { flexDirection: 'column', alignItems: 'stretch' },

@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = themedStyles((palette) => ({
   ground: {
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingTop: space.xs,
     alignItems: 'center',
     backgroundColor: palette.ground,
