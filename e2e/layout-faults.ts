@@ -1,25 +1,37 @@
 // These run inside the page, so each must stand alone.
 
-/** Doubles the size of every text, as a phone's setting does. The result puts it back. */
+/** Doubles the size of every text, as a phone's setting does, until the result is called. */
 export function doubleText(): () => void {
-  const texts = [
-    ...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea, select'),
-  ];
-  const sizes = texts.map((text) => {
-    const { fontSize, lineHeight } = getComputedStyle(text);
-    return { text, fontSize, lineHeight };
-  });
-  const undo = sizes.map(({ text, ...size }) => {
-    // Tab labels stop at 1.2 times on a phone, as the system's own do.
-    const scale = text.closest('[role=tab]') ? 1.2 : 2;
-    const { fontSize, lineHeight } = text.style;
-    for (const [name, value] of Object.entries(size)) {
-      if (value.endsWith('px'))
-        Object.assign(text.style, { [name]: `${parseFloat(value) * scale}px` });
-    }
-    return () => Object.assign(text.style, { fontSize, lineHeight });
-  });
-  return () => undo.forEach((restore) => restore());
+  let undo: (() => void)[] = [];
+  const restore = () => undo.forEach((step) => step());
+  function double() {
+    restore();
+    const texts = document.querySelectorAll<HTMLElement>(
+      '[dir=auto], span, input, textarea, select',
+    );
+    const sizes = [...texts].map((text) => {
+      const { fontSize, lineHeight } = getComputedStyle(text);
+      return { text, fontSize, lineHeight };
+    });
+    undo = sizes.map(({ text, ...size }) => {
+      // Tab labels stop at 1.2 times on a phone, as the system's own stop growing.
+      const scale = text.closest('[role=tab]') ? 1.2 : 2;
+      const { fontSize, lineHeight } = text.style;
+      for (const [name, value] of Object.entries(size)) {
+        if (value.endsWith('px'))
+          Object.assign(text.style, { [name]: `${parseFloat(value) * scale}px` });
+      }
+      return () => Object.assign(text.style, { fontSize, lineHeight });
+    });
+  }
+  double();
+  // The app lays itself out afresh for large text, and what it adds must be doubled too.
+  const additions = new MutationObserver(double);
+  additions.observe(document.body, { childList: true, subtree: true });
+  return () => {
+    additions.disconnect();
+    restore();
+  };
 }
 
 /** Text that is cut off, squeezed or overlapping, and anything but a shelf that scrolls sideways. */

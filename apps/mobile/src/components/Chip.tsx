@@ -9,6 +9,7 @@ import { Inline } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { attempt } from './toast';
+import { useLargeText } from './useLargeText';
 
 interface ChipProps {
   label: string;
@@ -18,6 +19,7 @@ interface ChipProps {
   selected?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
   'aria-label'?: string;
+  'aria-expanded'?: boolean;
 }
 
 export function Chip({
@@ -110,9 +112,15 @@ export function toggled<Value>(list: readonly Value[], item: Value): Value[] {
   return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 }
 
-/** One line that scrolls sideways, out to the screen's edges. */
+/** One line that scrolls sideways, out to the screen's edges. With large text it wraps instead. */
 export function Shelf({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  if (useLargeText())
+    return (
+      <Inline wrap gap="sm">
+        {children}
+      </Inline>
+    );
   return (
     <ScrollView
       horizontal

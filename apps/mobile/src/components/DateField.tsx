@@ -1,23 +1,12 @@
-import { DATE_PATTERNS, dateInWords, formatTypedDate, parseTypedDate } from '@planner/shared';
+import { DATE_PATTERNS, dateInWords } from '@planner/shared';
 import { formatWithMask } from 'react-native-mask-input';
-import * as z from 'zod';
-import { deviceDateOrder } from '@/device/locale';
+import { dateOrder, readDateText } from './dateText';
 import { TextField, type TextFieldProps } from './Field';
 
-const order = deviceDateOrder();
-const pattern = DATE_PATTERNS[order];
+export { dateTextSchema, dateToText, readDateText } from './dateText';
+
+const pattern = DATE_PATTERNS[dateOrder];
 const mask = [...pattern].map((place) => (place === '/' ? place : /\d/));
-
-export const dateToText = (date: string | null) => (date ? formatTypedDate(date, order) : '');
-export const readDateText = (text: string) => parseTypedDate(text, order);
-
-/** For forms: a date field's text becomes a calendar date, or null when it is blank. */
-export const dateTextSchema = z.string().transform((text, context) => {
-  if (!text.trim()) return null;
-  const { date, problem } = readDateText(text);
-  if (problem) context.addIssue({ code: 'custom', message: problem });
-  return date ?? z.NEVER;
-});
 
 /** Digits typed in a row gain their slashes. A pasted or edited date is left as it came. */
 function maskTyping(text: string, previous: string): string {
@@ -31,16 +20,23 @@ interface DateFieldProps extends TextFieldProps {
   onChangeText(text: string): void;
   /** Words for a date that has been understood. By default, "6 November 2025". */
   describe?(date: string): string;
+  /** Why a real date can't be taken, if it can't. */
+  problemWith?(date: string): string | null;
 }
 
 export function DateField({
   value,
   onChangeText,
   describe = dateInWords,
+  problemWith,
   hint,
+  error,
   ...props
 }: DateFieldProps) {
-  const { date } = readDateText(value);
+  const { date, problem } = readDateText(value);
+  // "06/11/20" is on its way to 2025, so a fault is named only once the mask is full.
+  const isFull = formatWithMask({ text: value, mask }).masked.length === pattern.length;
+  const fault = isFull ? (date ? problemWith?.(date) : problem) : null;
   return (
     <TextField
       inputMode="numeric"
@@ -49,6 +45,7 @@ export function DateField({
       value={value}
       onChangeText={(text) => onChangeText(maskTyping(text, value))}
       hint={date ? describe(date) : hint}
+      error={error ?? fault ?? undefined}
       {...props}
     />
   );

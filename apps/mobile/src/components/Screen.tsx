@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -87,13 +87,18 @@ function Frame({ title, subtitle, actions, footer, body }: BodyProps) {
   );
 }
 
-export function Screen({ children, ...frame }: FrameProps) {
+export function Screen({
+  children,
+  scrollRef,
+  ...frame
+}: FrameProps & { scrollRef?: Ref<ScrollView> }) {
   const styles = useStyles();
   return (
     <Frame
       {...frame}
       body={(heading) => (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           tabIndex={0}

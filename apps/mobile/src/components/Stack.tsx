@@ -17,6 +17,6 @@ export function Inline({ wrap, style, ...props }: StackProps & { wrap?: boolean 
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   grow: { flex: 1, minWidth: 0 },
 });

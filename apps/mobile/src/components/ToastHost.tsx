@@ -37,7 +37,7 @@ export function ToastHost() {
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: { paddingHorizontal: space.md, alignItems: 'center' },
+  frame: { paddingHorizontal: space.md, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

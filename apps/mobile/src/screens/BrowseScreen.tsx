@@ -1,27 +1,25 @@
 import { plural, type Activity } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ListScreen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { Empty } from '@/components/States';
 import { ActivityCard } from '@/features/activities/ActivityLink';
 import { FilterBar } from '@/features/activities/FilterBar';
 import { DEFAULT_FILTERS } from '@/features/activities/filters';
+import { NoMatches } from '@/features/activities/NoMatches';
 import { useBrowseResults } from '@/features/activities/useBrowseResults';
 import type { Library } from '@/features/activities/useLibrary';
 import { WithLibrary } from '@/features/activities/WithLibrary';
 import { useActiveChild } from '@/features/children/useChildren';
-
-const renderItem = ({ item }: { item: Activity }) => <ActivityCard activity={item} />;
 
 function Browse({ library }: { library: Library }) {
   const navigation = useNavigation();
   const child = useActiveChild();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const { shown, lockedCount } = useBrowseResults(library, query, filters);
+  const { shown, lockedCount, filteredOut } = useBrowseResults(library, query, filters);
   const forChild = child && filters.age === 'child' && !filters.favourites && !filters.mine;
 
   const locked = (
@@ -38,15 +36,12 @@ function Browse({ library }: { library: Library }) {
       />
     </Notice>
   );
-  const noMatches = (
-    <Empty picture="🔍" title="No matches — loosen a filter">
-      <Button
-        compact
-        kind="secondary"
-        label="Clear all filters"
-        onPress={() => setFilters({ ...DEFAULT_FILTERS, age: child ? 'any' : 'child' })}
-      />
-    </Empty>
+  const clearFilters = () => setFilters({ ...DEFAULT_FILTERS, age: child ? 'any' : 'child' });
+  const noMatches = <NoMatches filters={filters} onClear={filteredOut ? clearFilters : null} />;
+  const avoid = child?.avoid;
+  const renderItem = useCallback(
+    ({ item }: { item: Activity }) => <ActivityCard activity={item} avoid={avoid} />,
+    [avoid],
   );
 
   return (
@@ -54,7 +49,7 @@ function Browse({ library }: { library: Library }) {
       title="Browse"
       subtitle={
         plural(shown.length + lockedCount, 'activity', 'activities') +
-        (forChild ? ` for ${child.name}’s age` : '')
+        (forChild ? ` for ${child.name}` : '')
       }
       actions={
         <Button

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Picture } from '@/components/Picture';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/useLargeText';
 import { radius, space } from '@/theme/tokens';
 import { ageRangeLabel, lookOf, SETTING_LABELS } from './labels';
 
@@ -22,7 +23,7 @@ export function ActivityHero({ activity }: { activity: Activity }) {
   return (
     <Card tone={tone} style={styles.hero}>
       <Picture name={name} size={84} />
-      <Text variant="title" centred>
+      <Text variant={useLargeText() ? 'heading' : 'title'} aria-level={1} centred>
         {activity.title}
       </Text>
       {activity.summary && <Text centred>{activity.summary}</Text>}

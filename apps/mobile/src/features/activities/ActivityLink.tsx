@@ -1,4 +1,4 @@
-import type { Activity } from '@planner/shared';
+import { listInWords, type Activity, type Allergen } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { Row } from '@/components/Row';
 import { Inline, Stack } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/useLargeText';
 import { space } from '@/theme/tokens';
 import { ageRangeLabel, lookOf, SETTING_LABELS } from './labels';
 
@@ -27,16 +28,22 @@ interface ActivitySummaryProps {
 
 /** The part of a card that opens its activity. */
 export function ActivitySummary({ activity, line, children }: ActivitySummaryProps) {
+  const large = useLargeText();
   return (
-    <Tappable onPress={useOpen(activity)} testID="activity" style={styles.summary}>
+    <Tappable
+      onPress={useOpen(activity)}
+      testID="activity"
+      style={large ? styles.stacked : styles.summary}
+    >
       <PictureTile {...lookOf(activity)} size={68} />
-      <Stack gap="xs" grow>
+      <Stack gap="xs" grow={!large}>
         <Text variant="strong" testID="activity-title">
           {activity.title}
         </Text>
         {line}
         <Inline wrap gap="xs">
           <Badge label={`${activity.minutes} min`} />
+          {activity.setting === 'outdoor' && <Badge label={SETTING_LABELS.outdoor} tone="leaf" />}
           {children}
         </Inline>
       </Stack>
@@ -44,7 +51,14 @@ export function ActivitySummary({ activity, line, children }: ActivitySummaryPro
   );
 }
 
-export const ActivityCard = memo(function ActivityCard({ activity }: { activity: Activity }) {
+interface ActivityCardProps {
+  activity: Activity;
+  /** Browse hides nothing, so it marks what the child avoids. */
+  avoid?: readonly Allergen[];
+}
+
+export const ActivityCard = memo(function ActivityCard({ activity, avoid }: ActivityCardProps) {
+  const avoided = activity.allergens?.filter((allergen) => avoid?.includes(allergen)) ?? [];
   const line = (
     <Text variant="small" colour="muted" numberOfLines={2}>
       {activity.summary ?? activity.steps[0]}
@@ -54,7 +68,7 @@ export const ActivityCard = memo(function ActivityCard({ activity }: { activity:
     <Card style={styles.card}>
       <ActivitySummary activity={activity} line={line}>
         <Badge label={ageRangeLabel(activity)} />
-        {activity.setting === 'outdoor' && <Badge label={SETTING_LABELS.outdoor} tone="leaf" />}
+        {avoided.length > 0 && <Badge label={`Involves ${listInWords(avoided)}`} tone="coral" />}
         {activity.source === 'custom' && <Badge label="Mine" tone="sun" />}
       </ActivitySummary>
     </Card>
@@ -79,7 +93,7 @@ export function ActivityRow({ activity, detail }: { activity: Activity; detail?:
 /** For a `Shelf`. */
 export function ActivityTile({ activity }: { activity: Activity }) {
   return (
-    <Tappable onPress={useOpen(activity)}>
+    <Tappable onPress={useOpen(activity)} style={useLargeText() ? styles.wide : styles.narrow}>
       <Card style={styles.tile}>
         <PictureTile {...lookOf(activity)} size={56} />
         <Text variant="label">{activity.title}</Text>
@@ -94,6 +108,9 @@ export function ActivityTile({ activity }: { activity: Activity }) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   card: { padding: space.md },
-  tile: { flexGrow: 1, width: 140, padding: space.md, gap: space.sm },
+  stacked: { gap: space.sm },
+  narrow: { width: 140 },
+  wide: { width: '100%' },
+  tile: { flexGrow: 1, padding: space.md, gap: space.sm },
   minutes: { marginTop: 'auto' },
 });

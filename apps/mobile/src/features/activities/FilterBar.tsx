@@ -7,10 +7,13 @@ import {
   WEATHER_KINDS,
 } from '@planner/shared';
 import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, Shelf, type Option } from '@/components/Chip';
 import { Select } from '@/components/Select';
+import { Inline } from '@/components/Stack';
+import { useLargeText } from '@/components/useLargeText';
 import { DEFAULT_FILTERS, type Filters } from './filters';
 import { SETTING_LABELS } from './labels';
 import { MONTH_OPTIONS } from './monthOptions';
@@ -29,7 +32,7 @@ const PICKERS: { key: Picked; label: string; options: Option<Filters[Picked]>[] 
   { key: 'timeSlot', label: 'Time of day', options: orAny(TIME_SLOTS) },
   {
     key: 'setting',
-    label: 'Indoor or outdoor',
+    label: 'Where',
     options: orAny(['indoor', 'outdoor'] as const, (setting) => SETTING_LABELS[setting]),
   },
   { key: 'weather', label: 'Weather', options: orAny(WEATHER_KINDS) },
@@ -40,6 +43,9 @@ const PICKERS: { key: Picked; label: string; options: Option<Filters[Picked]>[] 
     options: orAny(LEARNING_AREAS, (area) => AREA_NAMES[area].plain),
   },
 ];
+
+/** Pickers whose choices are too long for half a row. */
+const WIDE: Picked[] = ['age', 'area'];
 
 interface FilterBarProps {
   filters: Filters;
@@ -55,15 +61,17 @@ export const FilterBar = memo(function FilterBar({ filters, onChange, childName 
     ...MONTH_OPTIONS,
   ];
   const pickers = [{ key: 'age' as const, label: 'Age', options: ages }, ...PICKERS];
-  const inUse = pickers.filter(({ key }) => filters[key] !== DEFAULT_FILTERS[key]).length;
+  const inUse = pickers.filter(({ key }) => filters[key] !== DEFAULT_FILTERS[key]);
+  const large = useLargeText();
 
   return (
     <>
       <Shelf>
         <Chip
           icon="filter"
-          label={inUse > 0 ? `Filters · ${inUse}` : 'Filters'}
-          selected={open || inUse > 0}
+          label="Filters"
+          aria-expanded={open}
+          selected={open}
           onPress={() => setOpen(!open)}
         />
         <Chip
@@ -81,19 +89,39 @@ export const FilterBar = memo(function FilterBar({ filters, onChange, childName 
           onPress={() => onChange({ ...filters, mine: !filters.mine })}
         />
       </Shelf>
+      {!open && inUse.length > 0 && (
+        <Inline wrap gap="sm">
+          {inUse.map(({ key, options }) => {
+            const label = options.find(({ value }) => value === filters[key])?.label ?? '';
+            return (
+              <Chip
+                key={key}
+                selected
+                icon="close"
+                label={label}
+                aria-label={`Remove filter: ${label}`}
+                onPress={() => onChange({ ...filters, [key]: DEFAULT_FILTERS[key] })}
+              />
+            );
+          })}
+        </Inline>
+      )}
       {open && (
         <Card>
-          {pickers.map(({ key, label, options }) => (
-            <Select<Filters[Picked]>
-              key={key}
-              label={label}
-              options={options}
-              value={filters[key]}
-              onChange={(value) => onChange({ ...filters, [key]: value })}
-            />
-          ))}
+          <Inline wrap style={styles.grid}>
+            {pickers.map(({ key, label, options }) => (
+              <View key={key} style={large || WIDE.includes(key) ? styles.whole : styles.half}>
+                <Select<Filters[Picked]>
+                  label={label}
+                  options={options}
+                  value={filters[key]}
+                  onChange={(value) => onChange({ ...filters, [key]: value })}
+                />
+              </View>
+            ))}
+          </Inline>
           <Button label="Show results" onPress={() => setOpen(false)} />
-          {inUse > 0 && (
+          {inUse.length > 0 && (
             <Button
               compact
               kind="quiet"
@@ -105,4 +133,10 @@ export const FilterBar = memo(function FilterBar({ filters, onChange, childName 
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexBasis: 140 },
+  whole: { width: '100%' },
 });

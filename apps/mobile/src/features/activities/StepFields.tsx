@@ -42,7 +42,7 @@ export function StepFields({
         icon="plus"
         label={fields.length < MAX_STEPS ? 'Add a step' : `Up to ${MAX_STEPS} steps`}
         disabled={fields.length >= MAX_STEPS}
-        onPress={() => append({ text: '' })}
+        onPress={() => append({ text: '' }, { focusName: `steps.${fields.length}.text` })}
       />
     </Field>
   );

@@ -14,13 +14,18 @@ const {
   interestTags,
 } = customActivitySchema.shape;
 
+// A step left blank is skipped rather than refused.
+function checkStep(text: string, context: z.RefinementCtx): void {
+  const message = text && steps.element.safeParse(text).error?.issues[0]?.message;
+  if (message) context.addIssue({ code: 'custom', message });
+}
+
 /** The Builder's fields, as typed, on their way to the one schema that the server checks too. */
 export const builderSchema = z
   .object({
     title,
-    // A step left blank is skipped rather than refused.
     steps: z
-      .array(z.object({ text: steps.element.or(z.string().trim().length(0)) }))
+      .array(z.object({ text: z.string().trim().superRefine(checkStep) }))
       .transform((rows) => rows.map(({ text }) => text).filter(Boolean))
       .pipe(steps),
     materials: z

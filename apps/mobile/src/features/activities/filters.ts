@@ -32,7 +32,7 @@ export const DEFAULT_FILTERS: Filters = {
   mine: false,
 };
 
-interface FilterContext {
+export interface FilterContext {
   childAge: number | null;
   favouriteIds: ReadonlySet<string>;
 }

@@ -43,10 +43,13 @@ export function lookOf({ emoji, interestTags, learningAreas }: Activity): {
   };
 }
 
+/** "12–23 months", "3–4 years" or, short enough for a badge, "3y 4m – 5y 3m". */
 export function ageRangeLabel({ minAgeMonths: from, maxAgeMonths: to }: Activity): string {
   if (from === to) return monthsInWords(from);
   if (to <= 36) return `${from}–${to} months`;
-  const years = (months: number) =>
-    `${Math.floor(months / 12)}y${months % 12 === 0 ? '' : ` ${months % 12}m`}`;
-  return `${from < 24 ? `${from} months` : years(from)} – ${years(to)}`;
+  const years = (months: number) => Math.floor(months / 12);
+  if (from % 12 === 0 && to % 12 === 11)
+    return `${[...new Set([years(from), years(to)])].join('–')} years`;
+  const short = (months: number) => `${years(months)}y${months % 12 ? ` ${months % 12}m` : ''}`;
+  return `${from < 24 ? `${from}m` : short(from)} – ${short(to)}`;
 }

@@ -2,13 +2,9 @@ import type { Activity, Catalogue } from '@planner/shared';
 import { useCatalogueState } from '@/data/catalogue';
 import { useMirror } from '@/data/mirror';
 import type { Stored } from '@/data/rows';
+import { makeLibrary, type Library } from './library';
 
-export interface Library {
-  catalogue: Catalogue;
-  own: Activity[];
-  all: Activity[];
-  byId: ReadonlyMap<string, Activity>;
-}
+export { lookUp, type Library } from './library';
 
 let last: { stored: Stored<'activities'>[]; library: Library } | undefined;
 
@@ -16,16 +12,7 @@ let last: { stored: Stored<'activities'>[]; library: Library } | undefined;
 function libraryOf(catalogue: Catalogue, stored: Stored<'activities'>[]): Library {
   if (last?.stored !== stored || last.library.catalogue !== catalogue) {
     const own = stored.map((activity): Activity => ({ ...activity, source: 'custom', version: 1 }));
-    const all = [...own, ...catalogue.activities];
-    last = {
-      stored,
-      library: {
-        catalogue,
-        own,
-        all,
-        byId: new Map(all.map((activity) => [activity.id, activity])),
-      },
-    };
+    last = { stored, library: makeLibrary(catalogue, own) };
   }
   return last.library;
 }
@@ -36,6 +23,3 @@ export function useLibrary(): Library | null {
   const stored = useMirror((mirror) => mirror.activities);
   return catalogue && libraryOf(catalogue, stored);
 }
-
-export const lookUp = (library: Library, ids: readonly string[]) =>
-  ids.flatMap((id) => library.byId.get(id) ?? []);

@@ -3,6 +3,7 @@ import { Shelf } from '@/components/Chip';
 import { PictureTile } from '@/components/Picture';
 import { Inline } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
+import { useLargeText } from '@/components/useLargeText';
 import { radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 import { AVATAR_PICTURES } from './labels';
@@ -17,7 +18,7 @@ export function AvatarPicker({
   const styles = useStyles();
   return (
     <Shelf>
-      <Inline gap="xs" role="radiogroup" aria-label="Animal">
+      <Inline wrap={useLargeText()} gap="xs" role="radiogroup" aria-label="Animal">
         {AVATARS.map((avatar) => (
           <Tappable
             key={avatar}

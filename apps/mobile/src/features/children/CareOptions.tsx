@@ -1,10 +1,12 @@
 import {
   ALLERGENS,
   dateInWords,
+  listInWords,
   monthsInWords,
   playAge,
   SKILLS,
   usesCorrectedAge,
+  withLaterSkills,
 } from '@planner/shared';
 import { useController, type Control } from 'react-hook-form';
 import { RowCard } from '@/components/Card';
@@ -14,7 +16,7 @@ import { useFormText } from '@/components/FormText';
 import { Disclosure } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { today } from '@/components/useLocalTime';
-import type { ChildFormResult, ChildFormValues } from './childFormSchema';
+import { dueDateProblem, type ChildFormResult, type ChildFormValues } from './childFormSchema';
 import { allergenLabel, SKILL_LABELS } from './labels';
 
 interface CareOptionsProps {
@@ -28,6 +30,7 @@ export function CareOptions({ control, birthDate }: CareOptionsProps) {
   const avoid = useController({ control, name: 'avoid' }).field;
   const notYet = useController({ control, name: 'notYet' }).field;
   const dueDate = readDateText(due.value).date;
+  const implied = withLaterSkills(notYet.value).filter((skill) => !notYet.value.includes(skill));
 
   function describeDue(date: string): string {
     if (!birthDate) return dateInWords(date);
@@ -50,7 +53,12 @@ export function CareOptions({ control, birthDate }: CareOptionsProps) {
           If they came three weeks early or more, ideas count their age from the due date until they
           turn two. This is called corrected age.
         </Text>
-        <DateField label="Due date" describe={describeDue} {...due} />
+        <DateField
+          label="Due date"
+          describe={describeDue}
+          problemWith={(date) => (birthDate ? dueDateProblem(birthDate, date) : null)}
+          {...due}
+        />
       </Disclosure>
       <Disclosure
         picture="🥜"
@@ -86,6 +94,11 @@ export function CareOptions({ control, birthDate }: CareOptionsProps) {
           value={notYet.value}
           onChange={notYet.onChange}
         />
+        {implied.length > 0 && (
+          <Text variant="small" colour="muted" aria-live="polite">
+            We’ll leave out {listInWords(implied)} too.
+          </Text>
+        )}
       </Disclosure>
     </RowCard>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Chip, Shelf } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
 import { Inline } from '@/components/Stack';
 import { AVATAR_PICTURES } from './labels';
 import { chosenChildId, useActiveChild, useChildren } from './useChildren';
@@ -17,8 +17,8 @@ export function ChildChips({ canAdd, all }: ChildChipsProps) {
   const active = useActiveChild();
   if (!canAdd && children.length < 2) return null;
   return (
-    <Shelf>
-      <Inline gap="sm" role="radiogroup" aria-label="Child">
+    <Inline wrap gap="sm">
+      <Inline wrap gap="sm" role="radiogroup" aria-label="Child">
         {children.map(({ id, name, avatar }) => (
           <Chip
             key={id}
@@ -49,6 +49,6 @@ export function ChildChips({ canAdd, all }: ChildChipsProps) {
           onPress={() => navigation.navigate('AddChild')}
         />
       )}
-    </Shelf>
+    </Inline>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ageInWords, AVATARS, birthDateProblem, dateInWords, playAge } from '@planner/shared';
+import { ageInWords, AVATARS, dateInWords, playAge } from '@planner/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -10,12 +10,12 @@ import { Screen } from '@/components/Screen';
 import { showError } from '@/components/toast';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { today } from '@/components/useLocalTime';
-import { store } from '@/data/store';
 import { AvatarPicker } from './AvatarPicker';
 import { CareOptions } from './CareOptions';
-import { childFormSchema, type ChildFormValues } from './childFormSchema';
+import { birthDateRule, childFormSchema, type ChildFormValues } from './childFormSchema';
 import { InterestPicker } from './InterestPicker';
-import { confirmChildDeletion, saveChild } from './saveChild';
+import { confirmChildDeletion, deleteChild, saveChild } from './saveChild';
+import { TwinChips } from './TwinChips';
 import { useChildren, type Child } from './useChildren';
 
 function startingValues(child: Child | undefined, family: readonly Child[]): ChildFormValues {
@@ -38,8 +38,9 @@ export function ChildForm({ child }: { child?: Child }) {
   const family = useChildren();
   // The edit is measured from the child as they were when the form opened.
   const [shown] = useState(child);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(childFormSchema(shown?.birthDate)),
+  const birthProblem = birthDateRule(today(), shown?.birthDate);
+  const { control, handleSubmit, formState, setFocus, setValue } = useForm({
+    resolver: zodResolver(childFormSchema(birthProblem)),
     defaultValues: startingValues(shown, family),
   });
   const releaseGuard = useLeaveGuard(formState.isDirty);
@@ -48,13 +49,17 @@ export function ChildForm({ child }: { child?: Child }) {
   const born = useFormText({ control, name: 'birthDate' });
   const [name, dueText] = useWatch({ control, name: ['name', 'dueDate'] });
 
-  const isAllowed = (date: string) => date === shown?.birthDate || !birthDateProblem(date, today());
-  const birthDate = [readDateText(born.value).date].find((date) => date && isAllowed(date));
+  const birthDate = [readDateText(born.value).date].find((date) => date && !birthProblem(date));
   const age = birthDate
     ? playAge({ birthDate, dueDate: readDateText(dueText).date }, today())
     : null;
   const describeBirth = (date: string) =>
-    dateInWords(date) + (isAllowed(date) ? ` · ${ageInWords(date, today())}` : '');
+    dateInWords(date) + (birthProblem(date) ? '' : ` · ${ageInWords(date, today())}`);
+
+  function copyDates(twin: Child) {
+    for (const field of ['birthDate', 'dueDate'] as const)
+      setValue(field, dateToText(twin[field]), { shouldDirty: true, shouldValidate: true });
+  }
 
   function leave() {
     releaseGuard();
@@ -74,7 +79,7 @@ export function ChildForm({ child }: { child?: Child }) {
   async function remove(doomed: Child) {
     if (!(await confirmChildDeletion(doomed))) return;
     leave();
-    await store.delete('children', doomed.id);
+    await deleteChild(doomed);
   }
 
   return (
@@ -91,8 +96,12 @@ export function ChildForm({ child }: { child?: Child }) {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('birthDate')}
       />
-      <DateField label="Birth date" describe={describeBirth} {...born} />
+      <DateField label="Birth date" describe={describeBirth} problemWith={birthProblem} {...born} />
+      {!shown && !born.value && <TwinChips family={family} onChoose={copyDates} />}
       <InterestPicker
         label={name.trim() ? `What does ${name.trim()} love?` : 'What do they love?'}
         age={age}

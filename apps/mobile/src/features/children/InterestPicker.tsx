@@ -1,14 +1,4 @@
-import {
-  capitalise,
-  groupInterests,
-  INTERESTS,
-  isOfferedAt,
-  matchInterests,
-  MAX_INTERESTS,
-  plural,
-  termKey,
-  type Activity,
-} from '@planner/shared';
+import { capitalise, INTERESTS, isOfferedAt, MAX_INTERESTS } from '@planner/shared';
 import { useMemo } from 'react';
 import { Button } from '@/components/Button';
 import { ChipChecks } from '@/components/Chip';
@@ -17,6 +7,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { useCatalogueState } from '@/data/catalogue';
+import { describeInterest } from './describeInterest';
 import { interestPicture } from './labels';
 import { splitTypedList, withTyped } from './typedList';
 
@@ -37,20 +28,6 @@ interface InterestPickerProps {
   error?: string;
 }
 
-function describeMatch(typed: string, ideas: readonly Activity[], atAge: boolean): string {
-  const groups = groupInterests([typed]);
-  const count = ideas.filter((activity) => matchInterests(activity, groups).length > 0).length;
-  const tag = groups[0]?.tag;
-  const found = `${count === 0 ? 'no ideas' : plural(count, 'idea')}${atAge ? ' at this age' : ''}${count === 0 ? ' yet' : ''}`;
-  return tag && termKey(tag) !== termKey(typed)
-    ? `“${typed}” matches ${tag}: ${found}`
-    : `“${typed}”: ${found}`;
-}
-
-/** "Dinosaur" typed in is the Dinosaurs chip. */
-const asChip = (interest: string) =>
-  INTERESTS.find((tag) => termKey(tag) === termKey(interest)) ?? interest;
-
 export function InterestPicker({
   label,
   age,
@@ -61,25 +38,32 @@ export function InterestPicker({
   const catalogue = useCatalogueState((state) => state.catalogue);
   const ideas = useMemo(
     () =>
-      catalogue?.activities.filter((activity) =>
-        age === null ? !activity.withdrawn : isOfferedAt(activity, age),
-      ),
+      age === null ? null : catalogue?.activities.filter((activity) => isOfferedAt(activity, age)),
     [catalogue, age],
   );
-  const suitsAge = (tag: string) =>
-    !ideas ||
-    ideas.filter(({ interestTags }) => interestTags.includes(tag)).length >= IDEAS_FOR_A_CHIP;
+  const suited = useMemo(
+    () =>
+      INTERESTS.filter(
+        (tag) =>
+          !ideas ||
+          ideas.filter(({ interestTags }) => interestTags.includes(tag)).length >= IDEAS_FOR_A_CHIP,
+      ),
+    [ideas],
+  );
   const ownWords = chosen.filter((interest) => !INTERESTS.some((tag) => tag === interest));
-  const chips = [...INTERESTS.filter((tag) => chosen.includes(tag) || suitsAge(tag)), ...ownWords];
+  const chips = [
+    ...INTERESTS.filter((tag) => chosen.includes(tag) || suited.includes(tag)),
+    ...ownWords,
+  ];
   const explained = [
     ...new Set([...ownWords, ...splitTypedList(typed).filter((word) => word.length > 2)]),
-  ];
+  ].flatMap((word) => describeInterest(word, ideas) ?? []);
 
   function choose(next: string[], stillTyped: string) {
     if (next.length > MAX_INTERESTS) showToast(`Choose up to ${MAX_INTERESTS} interests`);
     else onChange({ chosen: next, typed: stillTyped });
   }
-  const addTyped = () => choose(withTyped(chosen, typed).map(asChip), '');
+  const addTyped = () => choose(withTyped(chosen, typed), '');
 
   return (
     <Stack>
@@ -112,11 +96,11 @@ export function InterestPicker({
           ) : null
         }
       />
-      {ideas && explained.length > 0 && (
+      {explained.length > 0 && (
         <Stack gap="xs" aria-live="polite">
-          {explained.map((word) => (
-            <Text key={word} variant="small" colour="muted">
-              {describeMatch(word, ideas, age !== null)}
+          {explained.map((line) => (
+            <Text key={line} variant="small" colour="muted">
+              {line}
             </Text>
           ))}
         </Stack>

@@ -1,6 +1,7 @@
 import { DAYS_UNTIL_PURGE, plural } from '@planner/shared';
 import { and, eq } from 'drizzle-orm';
 import { confirm } from '@/components/Dialog';
+import { showToast } from '@/components/toast';
 import { today } from '@/components/useLocalTime';
 import { isLive } from '@/data/records';
 import { records } from '@/data/schema';
@@ -14,6 +15,11 @@ export async function saveChild(values: ChildFormResult, shown: Child | undefine
   const fields = { ...values, ...(notYetChanged && { notYetConfirmedOn: today() }) };
   if (shown) await store.edit('children', shown, fields);
   await chosenChildId.set(shown?.id ?? (await store.create('children', fields)));
+}
+
+export async function deleteChild({ id, name }: Child): Promise<void> {
+  await store.delete('children', id);
+  showToast(`${name} was deleted`, { label: 'Undo', run: () => store.restore('children', id) });
 }
 
 export async function confirmChildDeletion({ id, name }: Child): Promise<boolean> {

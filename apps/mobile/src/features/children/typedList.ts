@@ -1,4 +1,4 @@
-import { foldText, termKey } from '@planner/shared';
+import { foldText, INTERESTS, termKey } from '@planner/shared';
 import * as z from 'zod';
 
 const keyOf = (item: string) => termKey(item) || foldText(item);
@@ -10,9 +10,13 @@ export const splitTypedList = (typed: string) =>
     .map((item) => item.replace(/\s+/g, ' ').trim())
     .filter(Boolean);
 
-/** Adds what was typed to a list, leaving out what is there already in another case or number. */
+/** "Dinosaur" typed in is the Dinosaurs chip. */
+const asChip = (interest: string) =>
+  INTERESTS.find((tag) => termKey(tag) === termKey(interest)) ?? interest;
+
+/** Adds typed interests to a list, leaving out what is there already in another case or number. */
 export function withTyped(list: readonly string[], typed: string): string[] {
-  const all = [...list, ...splitTypedList(typed)];
+  const all = [...list, ...splitTypedList(typed).map(asChip)];
   const keys = all.map(keyOf);
   return all.filter((item, index) => keys.indexOf(keyOf(item)) === index);
 }

@@ -7,7 +7,7 @@ import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/theme/tokens';
 import { ActivitySummary } from '../activities/ActivityLink';
-import { SETTING_LABELS, WEATHER_PICTURES } from '../activities/labels';
+import { WEATHER_PICTURES } from '../activities/labels';
 import type { IdeaSet } from './history';
 
 interface IdeaCardProps {
@@ -36,7 +36,6 @@ export function IdeaCard({
           </Text>
         }
       >
-        <Badge label={SETTING_LABELS[activity.setting]} />
         {weather && misfit === 0 && (
           <Badge tone="sky" picture={WEATHER_PICTURES[weather]} label={`Good when ${weather}`} />
         )}

@@ -12,6 +12,8 @@ import { Button } from '@/components/Button';
 import { Chip, Shelf, toggled } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { Inline, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/useLargeText';
 import { WEATHER_PICTURES } from '../activities/labels';
 import type { Child } from '../children/useChildren';
 import { answerWeather } from './conditions';
@@ -41,8 +43,11 @@ export function IdeaControls({
   const narrow = useDrawState((state) => state.narrow);
   return (
     <Stack gap="sm">
+      <Text variant="small" colour="muted">
+        {weather ? 'The weather just now' : 'Tap the weather to add outdoor ideas'}
+      </Text>
       <Shelf>
-        <Inline gap="sm" role="radiogroup" aria-label="Weather outside">
+        <Inline wrap={useLargeText()} gap="sm" role="radiogroup" aria-label="Weather outside">
           {WEATHER_KINDS.map((kind) => (
             <Chip
               key={kind}

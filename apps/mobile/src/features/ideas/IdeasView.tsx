@@ -5,18 +5,19 @@ import {
   monthsInWords,
   playAge,
   playMomentAt,
+  plural,
   reasonFor,
   seasonOn,
   usesCorrectedAge,
 } from '@planner/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Empty } from '@/components/States';
-import { Text } from '@/components/Text';
 import { attempt } from '@/components/toast';
 import { useLocalTime } from '@/components/useLocalTime';
 import { Rise } from '@/device/Rise';
@@ -48,6 +49,9 @@ export function IdeasView({ child, library }: { child: Child; library: Library }
 
   const ensure = useEffectEvent(() => void attempt(() => ensureIdeas(child, library)));
   useLayoutEffect(() => ensure(), [weather, latitude]);
+  // The carer may be back from loosening a choice that had left the set short.
+  const refill = useEffectEvent(() => useDrawState.getState().loosen.length > 0 && ensure());
+  useEffect(() => navigation.addListener('focus', () => refill()), [navigation]);
   useEffect(() => () => useDrawState.setState(NO_NARROWING), []);
 
   const now = playMomentAt(localTime);
@@ -58,11 +62,18 @@ export function IdeasView({ child, library }: { child: Child; library: Library }
     : ageInWords(child.birthDate, now.date);
   const redraw = () => drawIdeas(child, library);
 
+  const scroller = useRef<ScrollView>(null);
+  function refresh() {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    void attempt(redraw);
+  }
+
   return (
     <Screen
       title={`For ${child.name} ${now.date > localTime.slice(0, 10) ? 'tomorrow' : 'today'}`}
       subtitle={`${capitalise(momentLabel(localTime, localTime))} · ${seasonOn(now.date, latitude)} · ${ageLabel}`}
-      footer={<Button icon="refresh" label="Refresh" onPress={() => void attempt(redraw)} />}
+      footer={<Button icon="refresh" label="Refresh" onPress={refresh} />}
+      scrollRef={scroller}
     >
       <IdeaControls weather={weather} redraw={redraw} />
       {set && cards.length > 0 && !isSameMoment(playMomentAt(set.localTime), now) && (
@@ -88,10 +99,13 @@ export function IdeasView({ child, library }: { child: Child; library: Library }
         </Stack>
       )}
       {cards.length === 0 && <Empty picture="🧺" title="No ideas fit all of that" />}
-      {!weather && (
-        <Text variant="small" colour="muted" centred>
-          Tap the weather above and we’ll add outdoor ideas when it suits.
-        </Text>
+      {child.hiddenIds.length > 0 && (
+        <Button
+          compact
+          kind="quiet"
+          label={plural(child.hiddenIds.length, 'hidden idea')}
+          onPress={() => navigation.navigate('HiddenIdeas')}
+        />
       )}
       <LocationNotice
         onChooseInSettings={() =>

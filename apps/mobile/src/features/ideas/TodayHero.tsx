@@ -10,11 +10,13 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
 import { Picture } from '@/components/Picture';
 import { Inline, Stack } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { attempt } from '@/components/toast';
+import { useLargeText } from '@/components/useLargeText';
 import { useLocalTime } from '@/components/useLocalTime';
 import { radius, shadow, space } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/useTheme';
@@ -41,6 +43,8 @@ export function TodayHero({ child }: { child: Child }) {
   const localTime = useLocalTime();
   const { date, timeSlot } = playMomentAt(localTime);
   const season = seasonOn(date, useLatitude());
+  const large = useLargeText();
+  const age = ageInWords(child.birthDate, localTime.slice(0, 10));
   useWeather();
 
   function openIdeas() {
@@ -49,10 +53,10 @@ export function TodayHero({ child }: { child: Child }) {
     navigation.navigate('Ideas');
   }
 
-  const loves =
-    child.interests.length > 0
-      ? `Loves ${listInWords(child.interests.slice(0, 3))}`
-      : 'Add what they love';
+  const { interests } = child;
+  const named =
+    interests.length > 3 ? [...interests.slice(0, 2), `${interests.length - 2} more`] : interests;
+  const loves = named.length > 0 ? `Loves ${listInWords(named)}` : 'Add what they love';
   return (
     <LinearGradient
       colors={[palette.skyTint, palette.sunTint]}
@@ -61,9 +65,12 @@ export function TodayHero({ child }: { child: Child }) {
       style={styles.hero}
     >
       <Tappable
-        aria-label={`Edit ${child.name}: ${ageInWords(child.birthDate, localTime.slice(0, 10))}. ${loves}`}
+        aria-label={`Edit ${child.name}: ${age}. ${loves}`}
         onPress={() => navigation.navigate('EditChild', { id: child.id })}
       >
+        <View style={styles.edit}>
+          <Icon name="edit" colour="muted" size={18} />
+        </View>
         <Inline gap="lg" wrap>
           <View style={styles.avatar}>
             <Picture name={AVATAR_PICTURES[child.avatar]} size={60} />
@@ -71,9 +78,10 @@ export function TodayHero({ child }: { child: Child }) {
               <Picture name={SEASON_PICTURES[season]} size={30} />
             </View>
           </View>
-          <Stack gap="xs" style={styles.words}>
-            <Text variant="title" role={undefined} aria-level={undefined}>
-              {capitalise(ageInWords(child.birthDate, localTime.slice(0, 10)))}
+          <Stack gap="xs" style={[styles.words, large && styles.ownLine]}>
+            <Text variant={large ? 'heading' : 'title'} role={undefined} aria-level={undefined}>
+              {/* A number stays on the line of its unit. */}
+              {capitalise(age).replace(/(\d) /g, '$1\u00a0')}
             </Text>
             <Text variant="small" numberOfLines={2}>
               {loves}
@@ -112,5 +120,7 @@ const useStyles = themedStyles((palette) => ({
   },
   season: { position: 'absolute', right: -6, top: -4 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  ownLine: { flexBasis: '100%' },
+  edit: { position: 'absolute', top: -space.xs, right: -space.xs },
   button: { minHeight: 64, marginTop: space.sm, borderRadius: 32, boxShadow: shadow.raised },
 }));

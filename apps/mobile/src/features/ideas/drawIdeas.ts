@@ -90,11 +90,17 @@ export async function swapIdea(
   id: string,
 ): Promise<void> {
   if (!isForNow(set)) return drawIdeas(child, library);
-  const keepIds = set.activityIds.filter((other) => other !== id);
+  // Cards that have stopped suiting the child are not on show, and are not carried over.
+  const shownIds = cardsOf(set, child, library, useDrawState.getState().narrow).map(
+    (card) => card.id,
+  );
+  const keepIds = shownIds.filter((other) => other !== id);
   const next = pick(child, library, keepIds);
   const added = next.activityIds.filter((other) => !keepIds.includes(other));
-  if (added.includes(id)) return showToast('That’s the only other idea that fits just now');
-  const activityIds = set.activityIds.flatMap((other) => (other === id ? added : other));
+  if (added.includes(id)) return showToast('No other idea fits just now');
+  const activityIds = set.activityIds.flatMap((other) =>
+    other === id ? added : keepIds.includes(other) ? other : [],
+  );
   if (activityIds.length > 0) await showSet({ ...next, activityIds });
 }
 
