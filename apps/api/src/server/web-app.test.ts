@@ -25,7 +25,8 @@ for (const path of [
   '/../secret',
 ]) {
   await mkdir(dirname(join(folder, 'web', path)), { recursive: true });
-  await writeFile(join(folder, 'web', path), path.padEnd(2000));
+  const text = path === CATALOGUE ? JSON.stringify(path) : path;
+  await writeFile(join(folder, 'web', path), text.padEnd(2000));
 }
 const settings = readSettings(
   { TRUSTED_PROXIES: '127.0.0.1' },
