@@ -1,11 +1,7 @@
 import * as Location from 'expo-location';
+import { accessOf, type Access } from './access';
 
-export type LocationAccess = 'granted' | 'denied' | 'unasked';
-
-function accessOf({ granted, status }: Location.PermissionResponse): LocationAccess {
-  if (granted) return 'granted';
-  return status === Location.PermissionStatus.DENIED ? 'denied' : 'unasked';
-}
+export type LocationAccess = Access;
 
 export const locationAccess = async () => accessOf(await Location.getForegroundPermissionsAsync());
 

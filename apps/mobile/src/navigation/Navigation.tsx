@@ -7,13 +7,16 @@ import { AreaGuideScreen } from '@/screens/AreaGuideScreen';
 import { EditActivityScreen, NewActivityScreen } from '@/screens/BuilderScreen';
 import { AddChildScreen, EditChildScreen } from '@/screens/ChildScreen';
 import { ExportScreen } from '@/screens/ExportScreen';
+import { EditMemoryScreen } from '@/screens/EditMemoryScreen';
 import { GalleryScreen } from '@/screens/GalleryScreen';
 import { HiddenIdeasScreen } from '@/screens/HiddenIdeasScreen';
 import { HowChildrenLearnScreen } from '@/screens/HowChildrenLearnScreen';
 import { IdeasScreen } from '@/screens/IdeasScreen';
+import { MemoryScreen } from '@/screens/MemoryScreen';
 import { NewMemoryScreen } from '@/screens/NewMemoryScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
 import { RecapScreen } from '@/screens/RecapScreen';
+import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { usePalette } from '@/theme/useTheme';
 import { linking, type StackParams } from './routes';
@@ -42,6 +45,9 @@ export function Navigation({ signedIn }: { signedIn: boolean }) {
             <Stack.Screen name="NewActivity" component={NewActivityScreen} />
             <Stack.Screen name="EditActivity" component={EditActivityScreen} />
             <Stack.Screen name="NewMemory" component={NewMemoryScreen} />
+            <Stack.Screen name="Memory" component={MemoryScreen} />
+            <Stack.Screen name="EditMemory" component={EditMemoryScreen} />
+            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
             <Stack.Screen name="AreaGuide" component={AreaGuideScreen} />
             <Stack.Screen name="Recap" component={RecapScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />

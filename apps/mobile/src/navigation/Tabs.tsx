@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEntitlementUpkeep } from '@/features/billing/useEntitlement';
+import { useDraftRescue } from '@/features/memories/capture/DraftNotices';
 import { useReminderUpkeep } from '@/features/reminders/upkeep';
 import { BrowseScreen } from '@/screens/BrowseScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 /** The tabs lie under every signed-in screen, so they also host the account's background upkeep. */
 export function Tabs() {
   useEntitlementUpkeep();
+  useDraftRescue();
   useReminderUpkeep();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -27,6 +27,7 @@ export type StackParams = {
   Export: { childId?: string; month?: string } | undefined;
   Memory: { id: string };
   EditMemory: { id: string };
+  RecentlyDeleted: undefined;
   Gallery: undefined;
 };
 
@@ -65,6 +66,7 @@ export const linking: LinkingOptions<StackParams> = {
       Export: 'export',
       Memory: 'memory/:id',
       EditMemory: 'memory/:id/edit',
+      RecentlyDeleted: 'recently-deleted',
       Gallery: 'gallery',
     },
   },

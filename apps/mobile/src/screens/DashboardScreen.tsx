@@ -13,6 +13,7 @@ import { WithChild } from '@/features/children/WithChild';
 import { LastIdeas, NewThisMonth } from '@/features/ideas/DashboardIdeas';
 import { TodayHero } from '@/features/ideas/TodayHero';
 import { WeekOfPlay } from '@/features/learning/WeekOfPlay';
+import { DraftNotices } from '@/features/memories/capture/DraftNotices';
 import { RecentMemories } from '@/features/memories/RecentMemories';
 import { NewRecap } from '@/features/recaps/NewRecap';
 import { ReminderRow } from '@/features/reminders/ReminderRow';
@@ -33,6 +34,7 @@ export function DashboardScreen() {
         <Screen title="Today" subtitle={dateInWords(today)}>
           <ChildChips canAdd />
           <TodayHero child={child} />
+          <DraftNotices />
           <ChildNotices child={child} />
           <NewRecap child={child} />
           {library && <LastIdeas child={child} library={library} />}

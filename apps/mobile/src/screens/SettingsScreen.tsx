@@ -2,7 +2,7 @@ import { Screen } from '@/components/Screen';
 import { AccountSettings } from '@/features/account/AccountSettings';
 import { ChildrenSettings } from '@/features/children/ChildrenSettings';
 import { IdeasSettings } from '@/features/ideas/IdeasSettings';
-import { RecentlyDeleted } from '@/features/memories/RecentlyDeleted';
+import { RecentlyDeleted } from '@/features/memories/deleted/RecentlyDeleted';
 
 export function SettingsScreen() {
   return (

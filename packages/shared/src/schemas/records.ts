@@ -26,6 +26,7 @@ export const MAX_TAGS = 20;
 export const MAX_MEMORY_TEXT = 5000;
 export const MAX_VOICE_SECONDS = 300;
 export const MAX_MEDIA_BYTES = 30 * 1024 * 1024;
+export const MAX_MEGAPIXELS = 120;
 export const DAYS_UNTIL_PURGE = 30;
 
 const interestsSchema = z

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import { MAX_MEGAPIXELS } from '@planner/shared';
 import { Refusal, tooLarge } from '@planner/shared/backend';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
-const MAX_PIXELS = 120_000_000;
+const MAX_PIXELS = MAX_MEGAPIXELS * 1e6;
 export const PHOTO_COPIES = {
   display: { edge: 1600, quality: 82 },
   thumb: { edge: 640, quality: 75 },
@@ -30,7 +31,7 @@ export function createPhotoCopier(): PhotoCopier {
           ));
     } catch (error) {
       if (/exceeds pixel limit/.test(String(error)))
-        throw tooLarge('A photo can be up to 120 megapixels');
+        throw tooLarge(`A photo can be up to ${MAX_MEGAPIXELS} megapixels`);
       throw new Refusal(422, 'damaged_media', 'That photo is damaged and can’t be read');
     }
   };

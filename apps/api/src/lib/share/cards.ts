@@ -2,6 +2,7 @@ import {
   buildRecap,
   dateInWords,
   howOld,
+  lengthInWords,
   listInWords,
   monthInWords,
   type Recap,
@@ -43,9 +44,7 @@ function photos(visit: Visit, { id, mediaKeys }: SharedMemory): Markup {
 
 function voiceNote(visit: Visit, { id, durationSec }: SharedMemory): Markup {
   const url = fileUrl(visit, id, 0);
-  const length =
-    durationSec &&
-    ` · ${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
+  const length = durationSec && ` · ${lengthInWords(durationSec)}`;
   return markup`<p class="played">Voice note${length || ''}</p>
     <audio controls preload="none" src="${url}" aria-label="Voice note"><a href="${url}">Listen</a></audio>`;
 }

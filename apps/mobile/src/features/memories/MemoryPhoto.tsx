@@ -16,9 +16,18 @@ interface MemoryPhotoProps {
   label: string;
   style?: StyleProp<ViewStyle>;
   contentFit?: ImageContentFit;
+  /** Told the width over the height, once the photo has loaded. */
+  onShape?(aspectRatio: number): void;
 }
 
-export function MemoryPhoto({ mediaKey, variant, label, style, contentFit }: MemoryPhotoProps) {
+export function MemoryPhoto({
+  mediaKey,
+  variant,
+  label,
+  style,
+  contentFit,
+  onShape,
+}: MemoryPhotoProps) {
   const styles = useStyles();
   const { uri, problem } = useMediaUri(mediaKey, 'photo', variant);
   // Most browsers can't draw HEIC, so such a photo waits for the server's JPEG.
@@ -35,6 +44,7 @@ export function MemoryPhoto({ mediaKey, variant, label, style, contentFit }: Mem
           contentFit={contentFit}
           cachePolicy="none"
           recyclingKey={mediaKey}
+          onLoad={({ source }) => onShape?.(source.width / source.height || 1)}
           onError={() => setUndrawableUri(uri)}
           style={StyleSheet.absoluteFill}
         />

@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+import type { Sql } from '@/data/database';
+import { queueColumns } from '@/data/outbox';
+import { isRecord, storedColumns, toStored } from '@/data/rows';
+import { records } from '@/data/schema';
+import { useLiveQuery } from '@/data/useLiveQuery';
+
+const TOPICS = ['memories', 'outbox'] as const;
+
+async function findMemory(sql: Sql, id: string) {
+  const row = await sql
+    .select({ ...storedColumns, ...queueColumns })
+    .from(records)
+    .where(isRecord('memories', id))
+    .get();
+  if (!row || row.deletedAt) return null;
+  const { queueState, queueProblem } = row;
+  return { memory: toStored<'memories'>(row), queueState, queueProblem };
+}
+export type FoundMemory = NonNullable<Awaited<ReturnType<typeof findMemory>>>;
+
+/** Its data is null for a memory that is deleted or unknown. */
+export function useMemory(id: string) {
+  return useLiveQuery(
+    TOPICS,
+    useCallback((sql: Sql) => findMemory(sql, id), [id]),
+  );
+}
