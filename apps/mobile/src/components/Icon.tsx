@@ -7,7 +7,6 @@ const PATHS = {
   pause: 'M7.5 6h2v12h-2zM14.5 6h2v12h-2z',
   stop: 'M7 7h10v10H7z',
   microphone: 'M9 6a3 3 0 0 1 6 0v5a3 3 0 0 1-6 0zM5.5 11a6.5 6.5 0 0 0 13 0M12 17.5V21',
-  camera: 'M3.5 8h4L9 5h6l1.5 3h4v11h-17zM12 10a3 3 0 1 0 0 6 3 3 0 0 0 0-6',
   bin: 'M4.5 7h15M9.5 7V4h5v3M6.5 7l1 13h9l1-13',
   send: 'M12 15V4M8 7.5l4-4 4 4M5 13v7h14v-7',
   back: 'M15 5l-7 7 7 7',

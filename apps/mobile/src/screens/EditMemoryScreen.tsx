@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { dateToText } from '@/components/DateField';
+import { dateToText } from '@/components/dateText';
 import { WithChild } from '@/features/children/WithChild';
 import { draftOf, editSlot } from '@/features/memories/capture/draft';
 import { keptDraft } from '@/features/memories/capture/drafts';
@@ -11,7 +11,7 @@ import { useMemory } from '@/features/memories/view/useMemory';
 /** Once open it stays open, even if another phone deletes the memory. */
 function Editor({ id }: { id: string }) {
   const found = useMemory(id);
-  const memory = found.data?.memory;
+  const memory = found.data;
   const [start, setStart] = useState(() => keptDraft(editSlot(id)));
   if (!start && memory) setStart(draftOf(memory, dateToText(memory.takenOn)));
   if (!start) return <NoMemory {...found} />;

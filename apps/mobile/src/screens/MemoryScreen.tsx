@@ -17,10 +17,10 @@ export function MemoryScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const navigation = useNavigation();
   const found = useMemory(id);
-  const child = useChild(found.data?.memory.childId);
+  const child = useChild(found.data?.childId);
   if (!found.data) return <NoMemory {...found} />;
   if (!child) return <Missing what="memory" />;
-  const { takenOn } = found.data.memory;
+  const { takenOn } = found.data;
 
   async function remove() {
     await store.delete('memories', id);
@@ -46,7 +46,7 @@ export function MemoryScreen({ route }: StaticScreenProps<{ id: string }>) {
       }
     >
       <DraftNotices memoryId={id} />
-      <MemoryBody {...found.data} />
+      <MemoryBody memory={found.data} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Activity } from '@planner/shared';
 import { useMemo } from 'react';
-import { dateToText } from '@/components/DateField';
+import { dateToText } from '@/components/dateText';
 import { today } from '@/components/useLocalTime';
 import { WithLibrary } from '@/features/activities/WithLibrary';
 import { Gate } from '@/features/billing/Gate';

@@ -6,6 +6,7 @@ import { SearchField } from '@/components/SearchField';
 import { Empty, Loading } from '@/components/States';
 import { ChildChips } from '../children/ChildChips';
 import { useChildren, type Child } from '../children/useChildren';
+import { DraftNotices } from '../memories/capture/DraftNotices';
 import { MemoryCard } from '../memories/MemoryCard';
 import { useMemories } from '../memories/useMemories';
 import { ArchiveFilters, NO_NARROWING } from './ArchiveFilters';
@@ -80,6 +81,7 @@ export function Archive({ child }: { child: Child }) {
       }}
     >
       <ChildChips all={{ selected: childId === null, onChange: setEveryone }} />
+      <DraftNotices />
       <SearchField
         label="Search memories"
         placeholder="Search words, tags, activities"

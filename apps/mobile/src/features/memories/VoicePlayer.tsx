@@ -15,7 +15,7 @@ function Controls({ uri, seconds }: { uri: string; seconds: number }) {
   const played = Math.min(playback.seconds, seconds);
   if (playback.failed) return <Text role="alert">This device can’t play that voice note.</Text>;
   return (
-    <Inline>
+    <Inline wrap>
       <IconButton
         filled
         colour="plum"
@@ -23,7 +23,7 @@ function Controls({ uri, seconds }: { uri: string; seconds: number }) {
         label={playback.playing ? 'Pause' : 'Play voice note'}
         onPress={playback.playing ? playback.pause : playback.play}
       />
-      <Stack grow style={styles.track}>
+      <Stack style={styles.track}>
         <View style={[styles.played, { width: `${(100 * played) / (seconds || 1)}%` }]} />
       </Stack>
       <Text variant="label" style={styles.time}>
@@ -43,6 +43,8 @@ export function VoicePlayer({ mediaKey, seconds }: { mediaKey: string; seconds: 
 
 const useStyles = themedStyles((palette) => ({
   track: {
+    flexGrow: 1,
+    flexBasis: 60,
     height: 8,
     borderRadius: radius.pill,
     backgroundColor: palette.card,

@@ -1,6 +1,6 @@
 import { dateInWords } from '@planner/shared';
 import { Button } from '@/components/Button';
-import { dateToText, readDateText } from '@/components/DateField';
+import { dateToText, readDateText } from '@/components/dateText';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { attempt } from '@/components/toast';

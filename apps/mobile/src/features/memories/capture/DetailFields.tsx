@@ -1,14 +1,14 @@
 import { dateInWords, daysAfter, howOld, MAX_MEMORY_TEXT } from '@planner/shared';
 import { Button } from '@/components/Button';
-import { Chip, ChipChecks } from '@/components/Chip';
-import { DateField, dateToText, readDateText } from '@/components/DateField';
+import { ChipChecks, ChipRadios } from '@/components/Chip';
+import { DateField } from '@/components/DateField';
+import { dateToText, readDateText } from '@/components/dateText';
 import { TextField } from '@/components/Field';
-import { Inline, Stack } from '@/components/Stack';
+import { Stack } from '@/components/Stack';
 import { useToday } from '@/components/useLocalTime';
 import { withTyped } from '@/features/children/typedList';
 import type { Child } from '@/features/children/useChildren';
 import type { Draft } from './draft';
-import { dateOfPhotos } from './photoRules';
 import { tagsOf } from './tags';
 import type { DraftProblems } from './toMemories';
 
@@ -55,12 +55,6 @@ export function WordFields({ draft, problems, onChange }: FieldsProps) {
 
 export function DateFields({ draft, problems, onChange, child }: FieldsProps & { child: Child }) {
   const today = useToday();
-  const photoDate = dateOfPhotos(draft.photos, today);
-  const offers = new Map([
-    [today, 'Today'],
-    [daysAfter(today, -1), 'Yesterday'],
-  ]);
-  if (photoDate && photoDate !== today) offers.set(photoDate, 'Photo’s date');
   return (
     <Stack gap="sm">
       <DateField
@@ -70,17 +64,15 @@ export function DateFields({ draft, problems, onChange, child }: FieldsProps & {
         describe={(date) => `${dateInWords(date)} · ${howOld(child.birthDate, date)}`}
         error={problems.takenOn}
       />
-      <Inline wrap gap="sm" role="radiogroup" aria-label="Quick dates">
-        {[...offers].map(([date, label]) => (
-          <Chip
-            key={date}
-            role="radio"
-            label={label}
-            selected={date === readDateText(draft.dateText).date}
-            onPress={() => onChange({ dateText: dateToText(date) })}
-          />
-        ))}
-      </Inline>
+      <ChipRadios
+        label="Quick dates"
+        options={[
+          { value: today, label: 'Today' },
+          { value: daysAfter(today, -1), label: 'Yesterday' },
+        ]}
+        value={readDateText(draft.dateText).date ?? null}
+        onChange={(date) => onChange({ dateText: dateToText(date) })}
+      />
     </Stack>
   );
 }

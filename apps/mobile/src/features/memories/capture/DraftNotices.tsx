@@ -4,10 +4,10 @@ import { RowCard } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { attempt, showError } from '@/components/toast';
 import { photosLeftWaiting } from '@/device/photoPicker';
+import { TYPE_LOOKS } from '../typeLooks';
 import { addPhotos } from './addPhotos';
 import { slotOf, type Draft } from './draft';
 import { keptDrafts, openDraft, useKeptDrafts } from './drafts';
-import { TYPE_LOOKS } from './TypeSwitch';
 
 const GLIMPSE_LENGTH = 50;
 

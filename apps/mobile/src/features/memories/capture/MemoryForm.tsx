@@ -46,7 +46,7 @@ export function MemoryForm({ start, activeChild }: { start: Draft; activeChild: 
     await open.close();
     showToast(saved === 1 ? 'Memory saved' : 'Two memories saved');
     navigation.goBack();
-    await chosenChildId.set(child.id);
+    if (!draft.original) await chosenChildId.set(child.id);
   }
 
   async function discard() {

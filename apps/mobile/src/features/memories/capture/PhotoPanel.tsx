@@ -1,13 +1,17 @@
 import { MAX_PHOTOS } from '@planner/shared';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
+import { View } from 'react-native';
 import { Field } from '@/components/Field';
+import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
+import { Picture } from '@/components/Picture';
 import { Inline, Stack } from '@/components/Stack';
-import { showToast } from '@/components/toast';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { attempt, showToast } from '@/components/toast';
 import { photoPermissions, pickPhotos, type PhotoSource } from '@/device/photoPicker';
-import { radius, space } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
+import { themedStyles } from '@/theme/useTheme';
 import { MemoryPhoto } from '../MemoryPhoto';
 import { AccessNotice } from './AccessNotice';
 import { addPhotos } from './addPhotos';
@@ -16,8 +20,13 @@ import { useDraft, type OpenDraft } from './drafts';
 import { usePermission } from './usePermission';
 
 const REFUSALS_SHOWN = 10;
+const SOURCES = [
+  { source: 'library', picture: '🖼️', label: 'Choose photos' },
+  { source: 'camera', picture: '📷', label: 'Take a photo' },
+] as const;
 
 export function PhotoPanel({ open, error }: { open: OpenDraft; error?: string }) {
+  const styles = useStyles();
   const { photos, awaitsPhotos } = useDraft(open);
   const [refusals, setRefusals] = useState<string[]>([]);
   const access = {
@@ -43,7 +52,6 @@ export function PhotoPanel({ open, error }: { open: OpenDraft; error?: string })
     showToast('Photo removed', { label: 'Undo', run: putBack });
   }
 
-  const button = { kind: 'secondary', style: styles.source, disabled: awaitsPhotos } as const;
   const count = photos.length > 0 ? `${photos.length} of ${MAX_PHOTOS} photos` : undefined;
   return (
     <Stack>
@@ -58,33 +66,34 @@ export function PhotoPanel({ open, error }: { open: OpenDraft; error?: string })
                   label={`Photo ${place + 1}`}
                   style={styles.photo}
                 />
-                <View style={styles.remove}>
-                  <IconButton
-                    icon="close"
-                    label={`Remove photo ${place + 1}`}
-                    onPress={() => remove(photo, place)}
-                  />
-                </View>
+                <Tappable
+                  aria-label={`Remove photo ${place + 1}`}
+                  onPress={() => attempt(() => remove(photo, place))}
+                  style={styles.remove}
+                >
+                  <View style={styles.cross}>
+                    <Icon name="close" size={16} />
+                  </View>
+                </Tappable>
               </View>
             ))}
           </View>
         )}
         {room > 0 && (
-          <Inline wrap gap="sm">
-            <Button
-              {...button}
-              compact
-              icon="plus"
-              label="Choose photos"
-              onPress={() => pick('library')}
-            />
-            <Button
-              {...button}
-              compact
-              icon="camera"
-              label="Take a photo"
-              onPress={() => pick('camera')}
-            />
+          <Inline wrap gap="sm" style={styles.sources}>
+            {SOURCES.map(({ source, picture, label }) => (
+              <Tappable
+                key={source}
+                disabled={awaitsPhotos}
+                onPress={() => attempt(() => pick(source))}
+                style={styles.source}
+              >
+                {photos.length === 0 && <Picture name={picture} size={44} />}
+                <Text variant="label" colour="sky" centred>
+                  {label}
+                </Text>
+              </Tappable>
+            ))}
           </Inline>
         )}
       </Field>
@@ -98,11 +107,23 @@ export function PhotoPanel({ open, error }: { open: OpenDraft; error?: string })
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '50%', padding: space.xs },
   small: { width: '33.33%' },
   photo: { aspectRatio: 1, borderRadius: radius.tile },
-  remove: { position: 'absolute', top: 0, right: 0 },
-  source: { flexGrow: 1, minHeight: 56 },
-});
+  remove: { position: 'absolute', top: 0, right: 0, padding: space.sm },
+  cross: { padding: 6, borderRadius: radius.pill, backgroundColor: palette.card },
+  sources: { alignItems: 'stretch' },
+  source: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: size.button,
+    paddingVertical: space.lg,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+    backgroundColor: palette.skyTint,
+  },
+}));

@@ -5,12 +5,7 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { radius, size, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
-
-export const TYPE_LOOKS = {
-  photo: { picture: '📷', label: 'Photo' },
-  voice: { picture: '🎙️', label: 'Voice' },
-  text: { picture: '✏️', label: 'Words' },
-} as const;
+import { TYPE_LOOKS } from '../typeLooks';
 
 interface TypeSwitchProps {
   value: MemoryType;
@@ -20,7 +15,7 @@ interface TypeSwitchProps {
 export function TypeSwitch({ value, onChange }: TypeSwitchProps) {
   const styles = useStyles();
   return (
-    <Inline gap="xs" role="radiogroup" aria-label="Type of memory" style={styles.bar}>
+    <Inline wrap gap="xs" role="radiogroup" aria-label="Type of memory" style={styles.bar}>
       {MEMORY_TYPES.map((type) => (
         <Tappable
           key={type}
@@ -29,7 +24,7 @@ export function TypeSwitch({ value, onChange }: TypeSwitchProps) {
           onPress={() => onChange(type)}
           style={[styles.segment, type === value && styles.chosen]}
         >
-          <Picture name={TYPE_LOOKS[type].picture} size={22} />
+          <Picture name={TYPE_LOOKS[type].picture} size={20} />
           <Text variant="label" colour={type === value ? 'onSolid' : 'ink'}>
             {TYPE_LOOKS[type].label}
           </Text>
@@ -42,13 +37,12 @@ export function TypeSwitch({ value, onChange }: TypeSwitchProps) {
 const useStyles = themedStyles((palette) => ({
   bar: { padding: space.xs, borderRadius: radius.card, backgroundColor: palette.card },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'center',
-    columnGap: 6,
+    gap: space.xs,
+    paddingHorizontal: space.xs,
     minHeight: size.touch + space.xs,
     borderRadius: radius.tile,
   },

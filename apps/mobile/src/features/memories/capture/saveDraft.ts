@@ -1,5 +1,5 @@
 import { listInWords, plural } from '@planner/shared';
-import { readDateText } from '@/components/DateField';
+import { readDateText } from '@/components/dateText';
 import { ask } from '@/components/Dialog';
 import { today } from '@/components/useLocalTime';
 import { RecordGoneError } from '@/data/records';
@@ -26,7 +26,7 @@ function askAboutSetAside(draft: Draft): Promise<boolean | null> {
       : 'Everything here fits in one memory.',
     answers: [
       { value: true, label: two ? 'Save as two memories' : 'Save everything' },
-      { value: false, label: `Save without ${things}`, kind: 'danger' },
+      { value: false, label: `Save, but leave out ${things}`, kind: 'danger' },
     ],
     cancelLabel: 'Keep editing',
   });

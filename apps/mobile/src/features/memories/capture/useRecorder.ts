@@ -1,9 +1,11 @@
 import { MAX_VOICE_SECONDS } from '@planner/shared';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { attempt, showToast } from '@/components/toast';
+import { ask } from '@/components/Dialog';
+import { attempt, messageOf, showToast } from '@/components/toast';
 import { keepMedia } from '@/data/media';
 import { startRecording } from '@/device/recorder';
+import { warnBeforeUnload } from '@/device/unloadWarning';
 import type { OpenDraft } from './drafts';
 import { watchRecording, type Ending, type Take } from './take';
 
@@ -12,12 +14,29 @@ const NOTES: Partial<Record<Ending, string>> = {
   full: `That’s the full ${MAX_VOICE_SECONDS / 60} minutes. It’s all in your draft.`,
 };
 
+/** The recording exists only in memory, so a full disk gets another chance. Null if given up. */
+async function keepPatiently(open: OpenDraft, bytes: Take['bytes']): Promise<string | null> {
+  await open.whenSignedIn();
+  try {
+    return await keepMedia(bytes, 'voice');
+  } catch (error) {
+    const again = await ask({
+      title: 'The recording isn’t saved yet',
+      text: `This device may be full. Free some space, then try again. (${messageOf(error)})`,
+      answers: [{ value: true, label: 'Try again' }],
+      cancelLabel: 'Discard the recording',
+    });
+    return again && keepPatiently(open, bytes);
+  }
+}
+
 async function keepTake(open: OpenDraft, { bytes, seconds, ending }: Take): Promise<void> {
   if (seconds === 0)
     throw new Error('That was too short to keep. Tap Record, talk, then tap Stop.');
-  await open.whenSignedIn();
   const earlier = open.get().voice;
-  await open.change({ voice: { key: await keepMedia(bytes, 'voice'), seconds } });
+  const key = await keepPatiently(open, bytes);
+  if (!key) return;
+  await open.change({ voice: { key, seconds } });
   const note = NOTES[ending] ?? (earlier && 'Recording replaced');
   const undo = { label: 'Undo', run: () => open.change({ voice: earlier }) };
   if (note) showToast(note, earlier ? undo : undefined);
@@ -39,6 +58,9 @@ export function useRecorder(open: OpenDraft) {
       interrupt();
     };
   }, []);
+
+  const atRisk = seconds !== null;
+  useEffect(() => (atRisk ? warnBeforeUnload?.() : undefined), [atRisk]);
 
   return {
     /** Null unless it is recording. */

@@ -9,14 +9,15 @@ import { Row } from '@/components/Row';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
+import { useLargeText } from '@/components/useLargeText';
 import type { Sql } from '@/data/database';
 import { store } from '@/data/store';
 import { useLiveQuery } from '@/data/useLiveQuery';
 import { AVATAR_PICTURES } from '@/features/children/labels';
 import { useChild } from '@/features/children/useChildren';
 import { radius, space } from '@/theme/tokens';
-import { TYPE_LOOKS } from '../capture/TypeSwitch';
 import { MemoryPhoto } from '../MemoryPhoto';
+import { TYPE_LOOKS } from '../typeLooks';
 import { listDeleted, type Deleted } from './listDeleted';
 
 const TOPICS = ['children', 'memories'] as const;
@@ -58,19 +59,20 @@ function useSummary({ kind, record }: Deleted) {
 
 export function DeletedCard({ item }: { item: Deleted }) {
   const { title, detail, picture, photoKey } = useSummary(item);
+  const large = useLargeText();
   async function restore() {
     await store.restore(item.kind, item.record.id);
     showToast(item.kind === 'children' ? `${title} is back` : 'Memory restored');
   }
   return (
     <Card style={styles.card}>
-      <Inline>
+      <Inline style={large && styles.stacked}>
         {photoKey ? (
           <MemoryPhoto mediaKey={photoKey} variant="thumb" label="Photo" style={styles.photo} />
         ) : (
           <PictureTile name={picture} size={THUMB} />
         )}
-        <Stack gap="xs" grow>
+        <Stack gap="xs" grow={!large}>
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
@@ -96,5 +98,6 @@ export function DeletedCard({ item }: { item: Deleted }) {
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
   photo: { width: THUMB, height: THUMB, borderRadius: radius.tile },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   foot: { justifyContent: 'space-between' },
 });

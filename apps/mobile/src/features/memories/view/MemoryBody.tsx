@@ -8,12 +8,12 @@ import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Stored } from '@/data/rows';
 import { store } from '@/data/store';
-import { useSyncStatus } from '@/data/sync/loop';
 import { useLibrary } from '@/features/activities/useLibrary';
+import type { ListedMemory } from '@/features/archive/queries';
+import { QueueBadge } from '@/features/archive/QueueStatus';
 import { handOnMedia } from '@/features/export/handOn';
 import { VoicePlayer } from '../VoicePlayer';
 import { LargePhoto } from './LargePhoto';
-import type { FoundMemory } from './useMemory';
 
 type Memory = Stored<'memories'>;
 
@@ -47,17 +47,9 @@ function PlayedRow({ activityId, activityTitle }: Memory) {
   );
 }
 
-function QueueBadge({ id, state }: { id: string; state: FoundMemory['queueState'] }) {
-  const progress = useSyncStatus(({ sending }) =>
-    sending?.recordId === id ? Math.round(sending.progress * 100) : null,
-  );
-  if (state === 'synced') return <Badge label="Synced" tone="leaf" />;
-  if (state === 'failed') return <Badge label="Failed" tone="coral" />;
-  return <Badge label={progress === null ? 'Pending' : `Uploading ${progress}%`} tone="sun" />;
-}
-
 /** The first photo leads, and the words come before the rest so that ten can't bury them. */
-export function MemoryBody({ memory, queueState, queueProblem }: FoundMemory) {
+export function MemoryBody({ memory }: { memory: ListedMemory }) {
+  const { queueState, queueProblem } = memory;
   const { id, type, mediaKeys, caption, text, tags, starred, onlyMe } = memory;
   const [first, ...others] = mediaKeys.map((key) =>
     type === 'voice' ? (
@@ -87,11 +79,11 @@ export function MemoryBody({ memory, queueState, queueProblem }: FoundMemory) {
         ) : null}
         {text ? <Text selectable>{text}</Text> : null}
         <Inline wrap gap="xs">
-          <QueueBadge id={id} state={queueState} />
-          {starred && <Badge label="Starred" picture="⭐" tone="sun" />}
-          {onlyMe && <Badge label="Only me" picture="🔒" tone="plum" />}
+          <QueueBadge memory={memory} />
+          {starred && <Badge label="Highlight" picture="⭐" tone="sun" />}
+          {onlyMe && <Badge label="Only me" picture="🔒" />}
           {tags.map((tag) => (
-            <Badge key={tag} label={tag} />
+            <Badge key={tag} label={tag} tone="sky" />
           ))}
         </Inline>
       </Card>
