@@ -1,5 +1,14 @@
 import { join } from 'node:path';
-import { authAccounts, authUsers, media, recaps, records, shareLinks, users } from '@planner/db';
+import {
+  authAccounts,
+  authUsers,
+  formerAccounts,
+  media,
+  recaps,
+  records,
+  shareLinks,
+  users,
+} from '@planner/db';
 import { getTableName } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
@@ -12,6 +21,7 @@ export const BACKED_UP_TABLES: PgTable[] = [
   authUsers,
   authAccounts,
   users,
+  formerAccounts,
   records,
   media,
   shareLinks,

@@ -1,7 +1,7 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
-import { authUsers, records, shareLinks, users, type Db } from '@planner/db';
+import { authUsers, formerAccounts, records, shareLinks, users, type Db } from '@planner/db';
 import { dateInWords, MEDIA_VARIANTS, plural } from '@planner/shared';
 import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
@@ -40,7 +40,11 @@ export async function restore(storage: Storage, folder: string): Promise<Report>
   );
   await pLimit(FILES_AT_ONCE).map(mediaNames, (name) => store.put(name, paths.file(name)));
   await db.transaction(async (tx) => {
+    // A database whose accounts have all been deleted still holds their ids.
+    await tx.delete(formerAccounts);
     for (const table of BACKED_UP_TABLES) {
+      // A backup from the first version has no such table.
+      if (table === formerAccounts && !(getTableName(table) in manifest.rows)) continue;
       await loadTable(tx, table, paths.table(table));
       if ((await tx.$count(table)) !== manifest.rows[getTableName(table)]) {
         throw new OperatorError(`${paths.table(table)} is incomplete, so nothing was restored.`);

@@ -68,6 +68,7 @@ async function furnishedAccount() {
       },
     ],
     'POST /api/v1/trial': [{}],
+    'POST /api/v1/former-accounts': [{ body: { id: (await phone.get('/api/v1/me')).body.id } }],
     'GET /api/v1/changes': [
       { path: `/api/v1/changes?after=${(await phone.changesPage()).cursor.replace(/\d+$/, '0')}` },
     ],
@@ -102,7 +103,7 @@ async function furnishedAccount() {
   };
 }
 
-const ENDS_SIGN_IN = /sign-out|account/;
+const ENDS_SIGN_IN = /sign-out|account$/;
 
 test('no route gives a second account, or no account, anything of the first’s', async () => {
   const { phone, calls, secrets, photo } = await furnishedAccount();

@@ -4,6 +4,7 @@ import { signedOut } from '@planner/shared/backend';
 import { and, eq } from 'drizzle-orm';
 import { withAccountLock, type Account } from './account-lock';
 import { markSignInsDeleted } from './auth/deleted-sign-ins';
+import { noteAccountDeleted } from './former-accounts';
 import { releaseMedia, removeFiles } from './media/loose-files';
 import type { MediaStore } from './media/store';
 
@@ -37,6 +38,7 @@ export async function deleteAccount(account: Account, store: MediaStore): Promis
   const fileIds = await withAccountLock(account, async (tx, { authId }) => {
     const released = await releaseMedia(tx, account.userId);
     await markSignInsDeleted(tx, authId);
+    await noteAccountDeleted(tx, account.userId);
     // Every other row of the account's goes with this one, by cascade.
     const [gone] = await tx.delete(authUsers).where(eq(authUsers.id, authId)).returning();
     await tx.delete(authCodes).where(eq(authCodes.identifier, `sign-in-otp-${gone?.email}`));

@@ -60,6 +60,9 @@ export function createApi({ token, onSignedOut, ...defaults }: ApiOptions) {
     patchUser: (patch: UserPatch) => call<User>('PATCH', '/api/v1/me', patch),
     startTrial: () => call<User>('POST', '/api/v1/trial'),
     deleteAccount: () => call<unknown>('DELETE', '/api/v1/account'),
+    /** True if the server lost the account `id` in a restore, and this one may take its place. */
+    succeedAccount: async (id: string) =>
+      (await call<{ succeeded: boolean }>('POST', '/api/v1/former-accounts', { id })).succeeded,
 
     putRecord: (kind: RecordKind, id: string, body: object) =>
       call<ServerRecord>('PUT', recordPath(kind, id), body),

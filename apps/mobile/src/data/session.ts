@@ -1,4 +1,4 @@
-import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, digestStringAsync, randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { entitlementKey } from '@/device/billing';
 import { mediaFolderOf, type MediaFolder } from '@/device/mediaFolder';
@@ -10,23 +10,21 @@ import { createApi, type Api } from './api';
 import { isAccountDeleted } from './apiError';
 import { openDatabase, type Database } from './database';
 import { createMediaLibrary, type MediaLibrary } from './files/library';
-import { mirrorSettled, startMirror } from './mirror';
+import { spareDrafts, sweep } from './files/sweep';
+import { mirrorSettled, startMirror, useMirror } from './mirror';
+import { createStoreRegister, type StoreOwner } from './storeRegister';
 import { startSyncLoop, type SyncLoop } from './sync/loop';
 import { noteNewSignIn } from './sync/round';
 
 const SIGN_IN_KEY = 'sign-in';
-// Long enough for a new phone to fetch its children, which decides the first screen.
 const FIRST_SYNC_PATIENCE_MS = 4000;
+const SWEEP_AFTER_MS = 20_000;
 
-interface SignIn {
-  accountId: string;
-  email: string;
+interface SignIn extends StoreOwner {
   token: string;
 }
 
-export interface Session {
-  accountId: string;
-  email: string;
+export interface Session extends StoreOwner {
   database: Database;
   media: MediaFolder;
   library: MediaLibrary;
@@ -48,7 +46,11 @@ const enterBroken = (error: unknown) =>
 /** For the routes that need no sign-in. */
 export const publicApi = createApi({ baseURL: serverAddress });
 
-let open: { session: Session; stopMirror(): void } | null = null;
+const stores = createStoreRegister(vault, (email) =>
+  digestStringAsync(CryptoDigestAlgorithm.SHA256, email),
+);
+
+let open: { session: Session; stop(): void } | null = null;
 
 /** The signed-in account's store and server. Only signed-in screens exist to call it. */
 export function currentSession(): Session {
@@ -56,14 +58,12 @@ export function currentSession(): Session {
   return open.session;
 }
 
-async function openSession(
-  { accountId, email, token }: SignIn,
-  isNewSignIn: boolean,
-): Promise<void> {
-  const database = await openDatabase(await openSqliteFile(`${accountId}.db`), randomUUID);
+async function openSession({ token, ...owner }: SignIn, isNewSignIn: boolean): Promise<void> {
+  const { storeId, email } = owner;
+  const database = await openDatabase(await openSqliteFile(`${storeId}.db`), randomUUID);
   if (isNewSignIn) await noteNewSignIn(database);
   const stopMirror = await startMirror(database);
-  const media = mediaFolderOf(accountId);
+  const media = mediaFolderOf(storeId);
   const api: Api = createApi({
     baseURL: serverAddress,
     token,
@@ -78,50 +78,59 @@ async function openSession(
     api,
     sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
   });
-  const session = {
-    accountId,
-    email,
-    database,
-    media,
-    library,
-    api,
-    sync: startSyncLoop({ database, api, media }),
+  await spareDrafts(database, library);
+  const sync = startSyncLoop({ database, api, media });
+  const session = { ...owner, database, media, library, api, sync };
+  const sweeper = setTimeout(
+    () => sweep(database, library, new Date()).catch(console.warn),
+    SWEEP_AFTER_MS,
+  );
+  open = {
+    session,
+    stop() {
+      clearTimeout(sweeper);
+      sync.stop();
+      stopMirror();
+    },
   };
-  open = { session, stopMirror };
-  if (isNewSignIn) {
-    await Promise.race([
-      session.sync.syncNow(),
-      new Promise((wake) => setTimeout(wake, FIRST_SYNC_PATIENCE_MS)),
-    ]);
-    await mirrorSettled();
-  }
+  if (isNewSignIn) await fetchChildren(sync);
   if (open?.session === session) enter({ status: 'signed-in', session });
+}
+
+/** They decide the first screen, and one who was edited lately arrives after all their memories. */
+async function fetchChildren(sync: SyncLoop): Promise<void> {
+  const round = sync.syncNow();
+  await Promise.race([round, new Promise((wake) => setTimeout(wake, FIRST_SYNC_PATIENCE_MS))]);
+  if (useMirror.getState().children.length === 0) await round;
+  await mirrorSettled();
 }
 
 export async function resumeSession(): Promise<void> {
   try {
     await becomeSoleInstance(() => enter({ status: 'waiting-for-other-tab' }));
     const saved = await vault.read(SIGN_IN_KEY);
-    if (saved) await openSession(JSON.parse(saved) as SignIn, false);
-    else enter({ status: 'signed-out' });
+    if (!saved) return enter({ status: 'signed-out' });
+    // The first version saved no store id, and kept no register.
+    const { storeId, ...rest } = JSON.parse(saved) as Omit<SignIn, 'storeId'> & Partial<SignIn>;
+    const signIn = { ...rest, storeId: storeId ?? rest.accountId };
+    if (!storeId) await stores.remember(signIn);
+    await openSession(signIn, false);
   } catch (error) {
     enterBroken(error);
   }
 }
 
 export async function beginSession(token: string): Promise<void> {
-  const { id, email } = await createApi({ baseURL: serverAddress, token }).getUser();
-  const signIn = { accountId: id, email, token };
+  const signIn = { ...(await stores.choose(createApi({ baseURL: serverAddress, token }))), token };
   await openSession(signIn, true);
   if (open) await vault.write(SIGN_IN_KEY, JSON.stringify(signIn));
 }
 
 function stopSession(next: SessionState): Session | undefined {
   if (!open) return undefined;
-  const { session, stopMirror } = open;
+  const { session, stop } = open;
   open = null;
-  session.sync.stop();
-  stopMirror();
+  stop();
   enter(next);
   return session;
 }
@@ -140,9 +149,11 @@ export async function eraseSession(): Promise<void> {
   if (!session) return;
   try {
     await session.database.close();
+    await session.library.close();
     await session.media.removeAll();
-    await deleteSqliteFile(`${session.accountId}.db`);
+    await deleteSqliteFile(`${session.storeId}.db`);
     await vault.remove(entitlementKey(session.accountId));
+    await stores.forget(session.email);
     // Last, so that after a kill or a failure the server's answer to this sign-in starts it again.
     await vault.remove(SIGN_IN_KEY);
     enter({ status: 'signed-out', accountDeleted: true });

@@ -11,8 +11,8 @@ export interface MediaFolder {
   removeAll(): Promise<void>;
 }
 
-export function mediaFolderOf(accountId: string): MediaFolder {
-  const folder = new Directory(Paths.document, 'media', accountId);
+export function mediaFolderOf(storeId: string): MediaFolder {
+  const folder = new Directory(Paths.document, 'media', storeId);
   const existing = (name: string) => [new File(folder, name)].find((file) => file.exists);
   return {
     async write(name, bytes) {

@@ -1,7 +1,7 @@
 import type { MediaFolder } from './mediaFolder';
 
-export function mediaFolderOf(accountId: string): MediaFolder {
-  const cacheName = `media-${accountId}`;
+export function mediaFolderOf(storeId: string): MediaFolder {
+  const cacheName = `media-${storeId}`;
   const cache = () => caches.open(cacheName);
   const find = async (name: string) => (await cache()).match(`/${name}`);
   return {

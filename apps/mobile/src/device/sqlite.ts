@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { makeStorageRoom } from './storageRoom';
 
 export interface SqliteFile {
   /** Runs statements that take no values and give no rows. */
@@ -8,6 +9,7 @@ export interface SqliteFile {
 }
 
 export async function openSqliteFile(name: string): Promise<SqliteFile> {
+  await makeStorageRoom();
   const database = await openDatabaseAsync(name);
   return {
     execute: (statements) => database.execAsync(statements),

@@ -42,6 +42,16 @@ export const users = pgTable('users', {
   recapsAsOf: text('recaps_as_of'),
 });
 
+/** Ids that no account has any more. One with no successor was deleted, or its successor was. */
+export const formerAccounts = pgTable(
+  'former_accounts',
+  {
+    id: uuid('id').primaryKey(),
+    successorId: uuid('successor_id').references(() => users.id, { onDelete: 'set null' }),
+  },
+  (table) => [index('former_accounts_by_successor').on(table.successorId)],
+);
+
 const userId = () =>
   uuid('user_id')
     .notNull()

@@ -11,6 +11,8 @@ export const mediaUrlsRequestSchema = z.object({
   variant: z.enum(MEDIA_VARIANTS),
 });
 
+export const formerAccountSchema = z.object({ id: z.uuid().toLowerCase() });
+
 export interface RecordAddress {
   kind: RecordKind;
   id: string;

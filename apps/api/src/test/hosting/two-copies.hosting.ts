@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { accepted, Client, newEmail, note, signIn } from '@planner/fake-api/client';
+import { accepted, AVA, Client, newEmail, note, signIn } from '@planner/fake-api/client';
 import { describeContract } from '@planner/fake-api/contract';
 import { jobs } from '@planner/db';
 import { afterAll, describe, expect, test } from 'vitest';
+import { createRecord } from '../../../../mobile/src/data/records';
+import { openPhone } from '../../../../mobile/src/data/test/phone';
 import { runDailyJobIfDue } from '../../lib/daily-job';
 import { readSettings } from '../../lib/settings';
 import { openStorage } from '../../server/storage';
@@ -144,6 +146,10 @@ test('a database outage is a 503, and both copies recover by themselves', async 
     }
   });
   await phones[0].addNote(childId);
+  const app = await openPhone(one, one.url);
+  const memory = note(await createRecord(app.database, 'children', AVA), 'Kept');
+  await app.sync();
+  await createRecord(app.database, 'memories', { ...memory, type: 'text' });
   await postgres.crash();
   expect(new Set(await Promise.all(busy))).toEqual(new Set([503]));
   const visitor = new Client(one.url);
@@ -154,8 +160,14 @@ test('a database outage is a 503, and both copies recover by themselves', async 
     phones[1].post('/media', makeVoiceNote()),
   ]);
   expect(replies.map(({ status }) => status)).toEqual([503, 503, 503, 503]);
+  const retryAt = await app.sync();
+  expect(await app.unsent()).toMatchObject([{ kind: 'memories', problem: null }]);
   await postgres.recover();
   for (const phone of phones) await phone.addNote(childId);
+  await app.sync(retryAt!);
+  const second = await openPhone(two, two.url);
+  await second.sync();
+  expect(await second.texts()).toEqual(['Kept']);
 });
 
 test('a store outage is a 503 for files, while written memories carry on', async () => {

@@ -91,3 +91,23 @@ test('two phones on bad lines end equal to the server, with nothing lost, double
     },
   );
 }, 600_000);
+
+test('two phones refill a server that is restored from any earlier moment', async () => {
+  await fc.assert(
+    fc.asyncProperty(story, fc.nat(4), fc.nat(4), async (steps, backUpAt, stepsAfter) => {
+      const household = await openHousehold();
+      const { server, play } = household;
+      const restoreAt = Math.max(backUpAt, steps.length - stepsAfter);
+      for (const step of steps.slice(0, backUpAt)) await play(step);
+      const backup = server.backup();
+      for (const step of steps.slice(backUpAt, restoreAt)) await play(step);
+      server.restoreBackup(backup);
+      for (const step of steps.slice(restoreAt)) await play(step);
+      await household.calmDown();
+      await expectPhonesToEqualServer(household);
+      expectNothingLostOrDoubled(household);
+      for (const { app } of household.phones) await app.database.close();
+    }),
+    { seed: Number(process.env.FAULT_SEED ?? 6), numRuns: 100, unbiased: true, endOnFailure: true },
+  );
+}, 600_000);

@@ -1,9 +1,10 @@
-import { createFakeApi, type FakeApi } from '@planner/fake-api';
+import type { FakeApi } from '@planner/fake-api';
 import { memorySchema } from '@planner/shared';
 import { beforeEach, expect, test } from 'vitest';
 import { retryFailed } from '../outbox';
 import { createRecord, deleteRecord, editRecord, getRecord, insertRecord } from '../records';
-import { openPhone, type Phone } from '../test/phone';
+import { openPair } from '../test/pair';
+import { syncInTurn, syncPatiently, type Phone } from '../test/phone';
 
 const MEMORY_PUT = /^PUT .*memories/;
 
@@ -12,20 +13,7 @@ let first: Phone;
 let second: Phone;
 let childId: string;
 
-beforeEach(async () => {
-  server = createFakeApi();
-  const { url, close } = await server.listen();
-  first = await openPhone(server, url);
-  second = await openPhone(server, url);
-  const birthDate = new Date(Date.now() - 400 * 86_400_000).toISOString().slice(0, 10);
-  childId = await createRecord(first.database, 'children', { name: 'Ava', birthDate });
-  await syncInTurn(first, second);
-  return () => Promise.all([close(), first.database.close(), second.database.close()]);
-});
-
-async function syncInTurn(...phones: Phone[]) {
-  for (const phone of phones) await phone.sync();
-}
+beforeEach(async () => void ({ server, first, second, childId } = await openPair()));
 
 const note = (text: string) =>
   memorySchema.parse({ childId, type: 'text', text, takenOn: '2026-03-04' });
@@ -94,13 +82,7 @@ test('a write is retried five times, then fails and steps aside until Retry', as
   await save(first, 'Waved');
   server.failNext(500, { times: 100, match: new RegExp(stuck) });
 
-  const waits: number[] = [];
-  let now = 0;
-  for (let due = await first.sync(now); due !== null; due = await first.sync(now)) {
-    waits.push(due - now);
-    now = due;
-  }
-  expect(waits).toEqual([2000, 4000, 8000, 16_000, 32_000]);
+  expect(await syncPatiently(first)).toEqual([2000, 4000, 8000, 16_000, 32_000]);
   expect(server.requests.filter((line) => line.includes(stuck))).toHaveLength(6);
   expect(await first.unsent()).toEqual([
     { kind: 'memories', recordId: stuck, problem: 'The server answered 500' },

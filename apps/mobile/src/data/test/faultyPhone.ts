@@ -87,20 +87,21 @@ export async function openFaultyPhone(line: Line) {
       phone.app = await launch();
     },
 
-    /** Syncs through up to `rounds` backoffs, and signs in again after a 401. */
+    /** Syncs through up to `rounds` backoffs, and signs in again after a 401. True if it finished. */
     async sync(clock: { now: number }, rounds: number) {
       try {
         for (let round = 0; round < rounds; round += 1) {
           const due = await phone.app.sync(clock.now);
-          if (due === null) break;
+          if (due === null) return true;
           clock.now = Math.max(clock.now, due);
         }
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
-        if (error.problem !== 'signed-out') return;
+        if (error.problem !== 'signed-out') return false;
         token = line.newToken();
         await noteNewSignIn(phone.app.database);
       }
+      return false;
     },
   };
   return phone;

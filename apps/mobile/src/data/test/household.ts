@@ -52,7 +52,8 @@ type Step = (typeof story extends fc.Arbitrary<infer Value> ? Value : never)[num
 
 /** Two phones of one account, and a diary of what their carers were told had been saved. */
 export async function openHousehold() {
-  const server = createFakeApi();
+  let serverTime = Date.now();
+  const server = createFakeApi({ now: () => new Date((serverTime += 1)) });
   const clock = { now: 0 };
   let trouble: Step['sync'];
   const line: Line = {
@@ -143,11 +144,13 @@ export async function openHousehold() {
   /** The line clears, and each carer taps Retry on whatever shows as failed. */
   async function calmDown() {
     await deliverLateRequests();
-    for (const phone of [...phones, ...phones]) {
+    for (let turn = 0, quietTurns = 0; quietTurns < 2 && turn < 16; turn += 1) {
+      const [phone, { sequence }] = [phones[turn % 2]!, server.state];
       await retryFailed(phone.app.database, { memories: true });
-      await phone.sync(clock, 20);
+      const finished = await phone.sync(clock, 20);
+      const idle = finished && (await phone.app.unsent()).length === 0;
+      quietTurns = !idle ? 0 : sequence === server.state.sequence ? quietTurns + 1 : 1;
     }
-    await phones[0]!.sync(clock, 20);
   }
 
   const childId = randomUUID();
