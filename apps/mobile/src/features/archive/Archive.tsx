@@ -84,7 +84,7 @@ export function Archive({ child }: { child: Child }) {
       <DraftNotices />
       <SearchField
         label="Search memories"
-        placeholder="Search words, tags, activities"
+        placeholder="Search words and tags"
         onSearch={setSearch}
       />
       <ArchiveFilters childId={childId} value={narrowing} onChange={setNarrowing} />

@@ -56,12 +56,17 @@ export const ArchiveFilters = memo(function ArchiveFilters(props: FiltersProps) 
   return (
     <>
       <Shelf>
-        <Chip icon="filter" label="Filters" selected={open} onPress={() => setOpen(!open)} />
+        <Chip
+          icon="filter"
+          label="Filters"
+          selected={open}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+        />
         {MEMORY_TYPES.map((type) => (
           <Chip
             key={type}
             role="checkbox"
-            picture={TYPE_LOOKS[type].picture}
             label={TYPE_LOOKS[type].label}
             selected={value.type === type}
             onPress={() => onChange({ ...value, type: value.type === type ? null : type })}

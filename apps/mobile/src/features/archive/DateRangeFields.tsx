@@ -32,10 +32,10 @@ export function DateRangeFields({ control }: Pick<ReturnType<typeof useDateRange
   return (
     <Inline wrap style={styles.pair}>
       <Stack style={styles.field}>
-        <DateField label="From" hint="The beginning" {...from} />
+        <DateField label="From" hint="Blank for the beginning" {...from} />
       </Stack>
       <Stack style={styles.field}>
-        <DateField label="To" hint="Today" {...to} />
+        <DateField label="To" hint="Blank for today" {...to} />
       </Stack>
     </Inline>
   );

@@ -71,7 +71,7 @@ export function ExportForm({
   return (
     <Screen
       title="Export"
-      subtitle="A PDF to keep or print. Always free."
+      subtitle="A free PDF to keep or print"
       footer={
         <Button
           label={

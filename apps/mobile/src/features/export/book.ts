@@ -34,13 +34,14 @@ const STYLES = new Markup(`
   h1 { font-size: 26pt; line-height: 1.2 }
   h2 { margin-top: 9mm; font-size: 17pt; color: ${coral}; break-after: avoid }
   h3 { font-size: 13pt }
-  article { margin-top: 4mm; padding-top: 4mm; border-top: 0.3mm solid ${line}; break-inside: avoid }
+  article { margin-top: 4mm; padding-top: 4mm; border-top: 0.3mm solid ${line} }
+  .when, h3 { break-after: avoid; break-inside: avoid }
   .when { color: ${muted}; font-size: 9.5pt }
-  .note { color: ${sky}; font-size: 9.5pt }
+  .note { break-before: avoid; color: ${sky}; font-size: 9.5pt }
   .words { white-space: pre-wrap }
   .photos { margin-top: 2mm; font-size: 0 }
   img, .missing { display: inline-block; margin: 0 2mm 2mm 0; border-radius: 2mm; vertical-align: top }
-  img { max-width: 48%; max-height: 62mm }
+  img { max-width: 48%; max-height: 56mm }
   img:only-child { max-width: 98%; max-height: 92mm }
   .missing { width: 48%; padding: 10mm 4mm; border: 0.3mm dashed ${muted}; color: ${muted};
     font-size: 9.5pt; text-align: center }

@@ -8,6 +8,7 @@ import { PictureTile } from '@/components/Picture';
 import { Inline, Stack } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/useLargeText';
 import { radius, space } from '@/theme/tokens';
 import { Mosaic } from '../archive/Mosaic';
 import type { ListedMemory } from '../archive/queries';
@@ -103,12 +104,13 @@ function Words({ memory, childName, compact }: MemoryCardProps) {
 export const MemoryCard = memo(function MemoryCard(props: MemoryCardProps) {
   const navigation = useNavigation();
   const { memory, compact } = props;
+  const hasTile = !useLargeText() && (compact || memory.type === 'voice');
   return (
     <Card style={styles.card} testID="memory">
       <Tappable onPress={() => navigation.navigate('Memory', { id: memory.id })}>
         {memory.type === 'photo' && !compact && <Photos memory={memory} />}
         <Inline style={styles.body}>
-          {(compact || memory.type === 'voice') && <Tile memory={memory} />}
+          {hasTile && <Tile memory={memory} />}
           <Words {...props} />
         </Inline>
       </Tappable>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Picture } from '@/components/Picture';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/useLargeText';
 import { useToday } from '@/components/useLocalTime';
 import { radius, space } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/useTheme';
@@ -20,10 +21,14 @@ const COUNTED = {
   text: ['written memory', 'written memories'],
 } as const;
 
+const keepNumbersWithUnits = (words: string) => words.replace(/(\d) /g, '$1\u00a0');
+
 export function RecapHero({ child, recap }: { child: Child; recap: MonthRecap }) {
   const styles = useStyles();
   const palette = usePalette();
   const today = useToday();
+  const large = useLargeText();
+  const stage = stageInWords(child, recap.month, today);
   const days = new Set(recap.memories.map(({ takenOn }) => takenOn)).size;
   const kept = plural(recap.memories.length, 'memory', 'memories');
   return (
@@ -34,15 +39,17 @@ export function RecapHero({ child, recap }: { child: Child; recap: MonthRecap })
       style={styles.hero}
     >
       <Inline gap="lg" wrap>
-        <View style={styles.avatar}>
-          <Picture name={AVATAR_PICTURES[child.avatar]} size={48} />
-          <View style={styles.sparkle}>
-            <Picture name="✨" size={28} />
+        {!large && (
+          <View style={styles.avatar}>
+            <Picture name={AVATAR_PICTURES[child.avatar]} size={48} />
+            <View style={styles.sparkle}>
+              <Picture name="✨" size={28} />
+            </View>
           </View>
-        </View>
+        )}
         <Stack gap="xs" style={styles.words}>
           <Text variant="title" aria-level={2}>
-            {stageInWords(child, recap.month, today)}
+            {large ? stage : keepNumbersWithUnits(stage)}
           </Text>
           <Text variant="small">{`${kept} from ${plural(days, 'day')}`}</Text>
         </Stack>

@@ -109,7 +109,7 @@ export function TopInterests({ recap: { topTags } }: Props) {
         {topTags.map((tag, place) => (
           <Card key={tag} tone={TONES[place]} style={styles.interest}>
             {interestTagFor(tag) && <Picture name={interestPicture(tag)} size={24} />}
-            <Text variant="strong" colour={TONES[place]}>
+            <Text variant="label" colour={TONES[place]}>
               {capitalise(tag)}
             </Text>
           </Card>
@@ -124,8 +124,8 @@ const styles = StyleSheet.create({
   interest: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
     maxWidth: '100%',
-    paddingVertical: space.md,
+    padding: space.md,
   },
 });
