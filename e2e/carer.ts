@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect, type Page } from '@playwright/test';
-import { spawnServer } from '../apps/api/src/test/process';
+import { runCli, spawnServer, type Env } from '../apps/api/src/test/process';
 import { newEmail } from '../packages/fake-api/src/test/client';
 
 const root = join(import.meta.dirname, '..');
@@ -11,18 +11,18 @@ export const catalogue = JSON.parse(readFileSync(catalogueFile, 'utf8'));
 export const activities: any[] = catalogue.activities;
 
 /** The built server on an empty data folder, which goes when it stops. */
-export async function startServer() {
+export async function startServer(settings: Env = {}) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'planner-journeys-'));
-  const server = await spawnServer({ DATA_DIR });
-  return { ...server, stop: () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })) };
+  const server = await spawnServer({ ...settings, DATA_DIR });
+  return { ...server, admin: (...args: string[]) => runCli(['admin', ...args], { DATA_DIR }), stop: () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })) };
 }
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
-export const test = base.extend<object, { server: Server }>({
+export const test = base.extend<object, { serverSettings: Env; server: Server }>({
+  serverSettings: [{}, { scope: 'worker' }],
   server: [
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, provide) => {
-      const server = await startServer();
+    async ({ serverSettings }, provide) => {
+      const server = await startServer(serverSettings);
       await provide(server);
       await server.stop();
     },

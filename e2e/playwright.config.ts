@@ -16,7 +16,14 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: installed, args: ['--use-fake-device-for-media-stream'] },
+    launchOptions: {
+      executablePath: installed,
+      args: [
+        '--use-fake-device-for-media-stream',
+        // No journey can reach past this machine, even one that stands in for another site.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',

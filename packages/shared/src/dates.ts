@@ -34,3 +34,10 @@ export function monthInWords(month: string): string {
 export function dateInWords(date: string): string {
   return `${Number(date.slice(8, 10))} ${monthInWords(date)}`;
 }
+
+/** "today at 14:05", "yesterday at 09:30" or "on 6 November 2025", on this device's clock. */
+export function momentInWords(instant: Date, today: string): string {
+  const date = toCalendarDate(instant);
+  const day = ['today', 'yesterday'][daysBetween(date, today)];
+  return day ? `${day} at ${lightFormat(instant, 'HH:mm')}` : `on ${dateInWords(date)}`;
+}

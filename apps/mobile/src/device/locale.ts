@@ -1,5 +1,5 @@
 import type { DateOrder } from '@planner/shared';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 /** Found by seeing how the device writes one known date. */
 export function deviceDateOrder(): DateOrder {
@@ -8,3 +8,5 @@ export function deviceDateOrder(): DateOrder {
   if (year >= 0 && year < month) return 'ymd';
   return month >= 0 && month < day ? 'mdy' : 'dmy';
 }
+
+export const deviceTimeZone = () => getCalendars()[0].timeZone;

@@ -6,6 +6,7 @@ import { ActivityScreen } from '@/screens/ActivityScreen';
 import { AreaGuideScreen } from '@/screens/AreaGuideScreen';
 import { EditActivityScreen, NewActivityScreen } from '@/screens/BuilderScreen';
 import { AddChildScreen, EditChildScreen } from '@/screens/ChildScreen';
+import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
 import { ExportScreen } from '@/screens/ExportScreen';
 import { EditMemoryScreen } from '@/screens/EditMemoryScreen';
 import { GalleryScreen } from '@/screens/GalleryScreen';
@@ -17,6 +18,7 @@ import { NewMemoryScreen } from '@/screens/NewMemoryScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
 import { RecapScreen } from '@/screens/RecapScreen';
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
+import { NewShareLinkScreen, ShareLinksScreen } from '@/screens/ShareLinksScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { usePalette } from '@/theme/useTheme';
 import { linking, type StackParams } from './routes';
@@ -52,6 +54,9 @@ export function Navigation({ signedIn }: { signedIn: boolean }) {
             <Stack.Screen name="Recap" component={RecapScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="HowChildrenLearn" component={HowChildrenLearnScreen} />
+            <Stack.Screen name="ShareLinks" component={ShareLinksScreen} />
+            <Stack.Screen name="NewShareLink" component={NewShareLinkScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             {__DEV__ && <Stack.Screen name="Gallery" component={GalleryScreen} />}

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useUpkeep } from '@/data/useUpkeep';
+import { useAccountUpkeep } from '@/features/account/useAccountUpkeep';
 import { useEntitlementUpkeep } from '@/features/billing/useEntitlement';
 import { useDraftRescue } from '@/features/memories/capture/DraftNotices';
 import { useReminderUpkeep } from '@/features/reminders/upkeep';
+import { sendUnsentRevokes } from '@/features/sharing/links';
 import { BrowseScreen } from '@/screens/BrowseScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
 import { MemoriesScreen } from '@/screens/MemoriesScreen';
@@ -13,6 +16,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 /** The tabs lie under every signed-in screen, so they also host the account's background upkeep. */
 export function Tabs() {
+  useAccountUpkeep();
+  useUpkeep(sendUnsentRevokes);
   useEntitlementUpkeep();
   useDraftRescue();
   useReminderUpkeep();

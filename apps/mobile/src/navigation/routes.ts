@@ -21,6 +21,9 @@ export type StackParams = {
   AreaGuide: { area: LearningArea };
   HowChildrenLearn: undefined;
   About: undefined;
+  ShareLinks: undefined;
+  NewShareLink: undefined;
+  DeleteAccount: undefined;
   Paywall: { feature?: GatedFeature } | undefined;
   NewMemory: { activityId?: string } | undefined;
   Recap: { childId: string; month: string };
@@ -60,6 +63,9 @@ export const linking: LinkingOptions<StackParams> = {
       AreaGuide: 'learning/:area',
       HowChildrenLearn: 'learning',
       About: 'about',
+      ShareLinks: 'share-links',
+      NewShareLink: 'share-links/new',
+      DeleteAccount: 'delete-account',
       Paywall: 'plans',
       NewMemory: 'new-memory',
       Recap: 'recap/:childId/:month',

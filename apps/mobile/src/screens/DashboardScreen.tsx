@@ -17,6 +17,7 @@ import { DraftNotices } from '@/features/memories/capture/DraftNotices';
 import { RecentMemories } from '@/features/memories/RecentMemories';
 import { NewRecap } from '@/features/recaps/NewRecap';
 import { ReminderRow } from '@/features/reminders/ReminderRow';
+import { ShareLinksRow } from '@/features/sharing/ShareLinksRow';
 
 export function DashboardScreen() {
   const navigation = useNavigation();
@@ -43,6 +44,7 @@ export function DashboardScreen() {
           <RecentMemories childId={child.id} />
           <RowCard>
             <ReminderRow />
+            <ShareLinksRow />
             <SubscriptionRow />
           </RowCard>
         </Screen>

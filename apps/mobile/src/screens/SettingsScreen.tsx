@@ -1,5 +1,6 @@
 import { Screen } from '@/components/Screen';
 import { AccountSettings } from '@/features/account/AccountSettings';
+import { BackupSettings } from '@/features/account/BackupSettings';
 import { ChildrenSettings } from '@/features/children/ChildrenSettings';
 import { IdeasSettings } from '@/features/ideas/IdeasSettings';
 import { RecentlyDeleted } from '@/features/memories/deleted/RecentlyDeleted';
@@ -9,6 +10,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <ChildrenSettings />
       <RecentlyDeleted />
+      <BackupSettings />
       <IdeasSettings />
       <AccountSettings />
     </Screen>

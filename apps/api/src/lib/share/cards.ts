@@ -24,7 +24,7 @@ export function memoryCard(visit: Visit, memory: SharedMemory): Markup {
   const { type, caption, text, tags, takenOn, activityTitle, starred } = memory;
   return markup`<article>${type === 'photo' && photos(visit, memory)}<div class="told">
     <p class="when"><time datetime="${takenOn}">${dateInWords(takenOn)}</time>
-      <span>· ${howOld(visit.child.birthDate, takenOn)}</span></p>
+      <span>${howOld(visit.child.birthDate, takenOn)}</span></p>
     ${caption && markup`<h3 dir="auto">${caption}</h3>`}
     ${type === 'voice' && voiceNote(visit, memory)}
     ${text && markup`<p class="words" dir="auto">${text}</p>`}
@@ -45,7 +45,7 @@ function photos(visit: Visit, { id, mediaKeys }: SharedMemory): Markup {
 function voiceNote(visit: Visit, { id, durationSec }: SharedMemory): Markup {
   const url = fileUrl(visit, id, 0);
   const length = durationSec && ` · ${lengthInWords(durationSec)}`;
-  return markup`<p class="played">Voice note${length || ''}</p>
+  return markup`<p class="played">Voice note${length || ''}<span>Press play to listen</span></p>
     <audio controls preload="none" src="${url}" aria-label="Voice note"><a href="${url}">Listen</a></audio>`;
 }
 

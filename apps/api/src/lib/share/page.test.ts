@@ -36,6 +36,8 @@ test('a relative sees memories and their recap, until the link is revoked', asyn
   expect(page).toMatch(/Ava’s memories.*April 2026.*1:05.*March’s recap.*beach.*First steps/);
   expect(countsOn(page)).toEqual([0, 1, 0, 3, 0, 1]);
   expect(page).not.toMatch(/<script|https?:/);
+  expect(page.match(/<img [^>]*loading="lazy"/g)).toHaveLength(6);
+  expect(link.token).toMatch(/^[\w-]{32}$/);
   expect(Object.fromEntries(headers)).toMatchObject({
     'cache-control': 'private, no-store',
     'referrer-policy': 'no-referrer',
@@ -160,4 +162,18 @@ test.each<[string, number, (place: number) => object]>([
     path = /rel="next" href="([^"]+)"/.exec(body)?.[1];
   }
   expect([seen.length, new Set(seen).size, recaps]).toEqual([count, count, 2]);
+});
+
+test('a page stays under 50 KB when the child has 20,000 memories', async () => {
+  await seedMemories(server.db, me.id, 20_000, (place) => ({
+    ...note(childId),
+    takenOn: `${2022 + (place % 5)}-${String(1 + (place % 12)).padStart(2, '0')}-04`,
+    caption: `Moment ${place}`,
+    tags: [`tag ${place}`],
+    starred: true,
+  }));
+  const page = await read();
+  expect(countsOn(page)).toEqual([0, 0, 333]);
+  expect(page.match(/<article/g)).toHaveLength(20);
+  expect(Buffer.byteLength(page)).toBeLessThan(50_000);
 });

@@ -13,7 +13,7 @@ export async function relativePage(visit: Visit, before: Place | undefined): Pro
   const title = `${child.name}’s memories`;
   const content = markup`<header><div class="badge" aria-hidden="true">${[...child.name][0]?.toUpperCase()}</div>
       <h1>${title}</h1>
-      <p>Shared with you${scopeFrom && `, from ${dateInWords(scopeFrom)}`}. Newest first.</p></header>
+      <p>Shared with you${scopeFrom && `, from ${dateInWords(scopeFrom)}`}, newest first. Tap a photo to make it bigger.</p></header>
     ${entries}
     ${entries.length === 0 && markup`<article class="empty"><h3>Nothing here yet</h3><p>New memories will appear on this page, so do look again soon.</p></article>`}
     <nav>${next && markup`<a rel="next" href="/s/${token}?before=${writePlace(next)}">See older memories</a>`}

@@ -27,7 +27,7 @@ article{background:#fff;box-shadow:0 2px 14px rgba(92,66,24,.1)}
 h3{font-size:1.15rem;line-height:1.3;font-weight:800}
 .when{font-size:.9rem;color:${SOFT_INK}}
 .when time{font-weight:700;color:${INK}}
-.when span{white-space:nowrap}
+.when span,.played span{display:block;color:${SOFT_INK};font-weight:400}
 .words{white-space:pre-wrap}
 .played{color:${DEEP_SKY};font-weight:700;font-size:.9rem}
 .star{color:${DEEP_CORAL};font-weight:700;font-size:.9rem}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { RowCard } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
@@ -6,6 +7,7 @@ import { SubscriptionRow } from '../billing/SubscriptionRow';
 import { signOut } from './signOut';
 
 export function AccountSettings() {
+  const navigation = useNavigation();
   const email = useAccountEmail();
   return (
     <Section title="Account">
@@ -13,6 +15,12 @@ export function AccountSettings() {
         <Row picture="✉️" title="Signed in as" detail={email} />
         <SubscriptionRow />
         <Row picture="🚪" tone="sun" title="Sign out" onPress={signOut} />
+        <Row
+          picture="🗑️"
+          tone="coral"
+          title="Delete account"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </RowCard>
     </Section>
   );

@@ -1,4 +1,4 @@
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Picture, PictureTile } from '@/components/Picture';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -18,10 +18,9 @@ const TOYS: { name: string; tone: Tone; size: number; style: ViewStyle }[] = [
   { name: '🧦', tone: 'plum', size: 64, style: tilted(-8, { right: 0, bottom: 28 }) },
 ];
 
-export function WelcomeHero() {
+function ToyScene() {
   const styles = useStyles();
   return (
-    <Stack grow style={styles.hero}>
       <View style={styles.scene}>
         <View style={styles.disc}>
           <Picture name="mark" size={176} />
@@ -32,6 +31,16 @@ export function WelcomeHero() {
           </View>
         ))}
       </View>
+);
+}
+
+export function WelcomeHero() {
+  const styles = useStyles();
+  // On a small phone the toys would push signing in off the screen.
+  const isSmall = useWindowDimensions().width < 360;
+  return (
+    <Stack grow style={styles.hero}>
+      {isSmall ? <Picture name="mark" size={88} /> : <ToyScene />}
       <Text variant="tag" colour="sky" centred>
         Parenting Activity Planner
       </Text>

@@ -3,7 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { Inline } from '@/components/Stack';
 import { Empty, Loading } from '@/components/States';
+import { space } from '@/theme/tokens';
 import { ChildChips } from '../children/ChildChips';
 import { useChildren, type Child } from '../children/useChildren';
 import { DraftNotices } from '../memories/capture/DraftNotices';
@@ -65,7 +67,10 @@ export function Archive({ child }: { child: Child }) {
     <ListScreen
       title="Memories"
       actions={
+        <Inline wrap style={{ gap: 0, marginRight: -space.md }}>
+        <Button compact kind="quiet" label="Share" aria-label="Share links" onPress={() => navigation.navigate('ShareLinks')} />
         <Button compact kind="quiet" label="Export" onPress={() => navigation.navigate('Export')} />
+        </Inline>
       }
       footer={
         <Button icon="plus" label="New memory" onPress={() => navigation.navigate('NewMemory')} />

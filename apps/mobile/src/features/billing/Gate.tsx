@@ -14,14 +14,15 @@ interface GateProps {
 
 /**
  * Shows the Paywall in a screen's place, so a deep link meets it too and Start trial carries on to
- * what was tapped. Once open it stays open: a trial that ends never takes away a half-filled form.
+ * what was tapped. A trial that ends never takes away a half-filled form or a game under way,
+ * but it does close the ideas, where Refresh would otherwise go on for ever.
  */
 export function Gate({ feature, exempt, children }: GateProps) {
   const known = useEntitlement() !== null;
   const allowed = useIsEntitled() || Boolean(exempt);
   const [opened, setOpened] = useState(allowed);
   if (allowed && !opened) setOpened(true);
-  if (opened) return children;
+  if (allowed || (opened && feature !== 'ideas')) return children;
   return known ? (
     <Paywall feature={feature} />
   ) : (

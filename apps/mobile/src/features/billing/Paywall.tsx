@@ -1,4 +1,4 @@
-import { FREE_BROWSE_LIMIT, type GatedFeature } from '@planner/shared';
+import { FREE_BROWSE_LIMIT, isEntitled, type GatedFeature } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
@@ -10,8 +10,10 @@ import { Inline, Stack } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Text, type TextProps } from '@/components/Text';
 import { showError } from '@/components/toast';
+import { useLocalTime } from '@/components/useLocalTime';
 import type { Plan } from '@/device/billing';
 import { paywallColours, radius, size, space } from '@/theme/tokens';
+import { describeEntitlement } from './describeEntitlement';
 import { billing, restorePurchases, startTrial, useEntitlement } from './useEntitlement';
 
 const WHY_IT_OPENED: Record<GatedFeature, string> = {
@@ -21,10 +23,18 @@ const WHY_IT_OPENED: Record<GatedFeature, string> = {
   memory: 'New memories need a trial or a plan.',
 };
 
+const TITLES = {
+  none: 'A little play, every day',
+  trial: 'Your free trial is running',
+  active: 'You have the family plan',
+  expired: 'Your trial or plan has ended',
+};
+
 const BENEFITS = [
-  { picture: '☀️', text: 'Ideas for their exact age, every day' },
-  { picture: '🧩', text: 'The whole catalogue, plus your own' },
-  { picture: '📸', text: 'A journal of what you did together' },
+  { picture: '☀️', text: 'Daily ideas for their exact age' },
+  { picture: '🧩', text: 'Every activity, plus your own' },
+  { picture: '📸', text: 'Photos, voice notes and words' },
+  { picture: '💌', text: 'A journal relatives can follow' },
 ];
 
 const Words = (props: TextProps) => <Text style={styles.words} {...props} />;
@@ -46,11 +56,16 @@ function Action({ label, onPress, main }: { label: string; onPress(): unknown; m
 export function Paywall({ feature, onUnlocked }: { feature?: GatedFeature; onUnlocked?(): void }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const status = useEntitlement()?.status;
+  const entitlement = useEntitlement();
+  const now = new Date(useLocalTime());
+  const status = entitlement?.status ?? 'none';
   const [plans, setPlans] = useState<Plan[]>([]);
   useEffect(() => void billing().getPlans().then(setPlans, showError), []);
-  const trialOpen = status === 'none';
-  const title = status === 'expired' ? 'Your trial or plan has ended' : 'A little play, every day';
+  const trialOpen = entitlement?.status === 'none';
+  const isRunning = entitlement && isEntitled(entitlement, now);
+  const lead = isRunning
+    ? describeEntitlement(entitlement, now).detail
+    : feature && WHY_IT_OPENED[feature];
 
   return (
     <LinearGradient
@@ -61,9 +76,9 @@ export function Paywall({ feature, onUnlocked }: { feature?: GatedFeature; onUnl
         <Stack gap="sm" style={styles.centre}>
           <Picture name="🪁" size={80} />
           <Words variant="title" centred>
-            {title}
+            {TITLES[status]}
           </Words>
-          {feature && <Words centred>{WHY_IT_OPENED[feature]}</Words>}
+          {lead && <Words centred>{lead}</Words>}
         </Stack>
         <Stack>
           {BENEFITS.map(({ picture, text }) => (
@@ -88,7 +103,7 @@ export function Paywall({ feature, onUnlocked }: { feature?: GatedFeature; onUnl
             ))}
           <Words variant="small" centred>
             This app takes no payment. Whoever runs your server switches the family plan on; then
-            tap Restore purchases. Your memories are always yours to view.
+            tap Restore purchases. Viewing, sharing and exporting your memories is always free.
           </Words>
         </Stack>
       </ScrollView>

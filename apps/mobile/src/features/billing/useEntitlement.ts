@@ -1,10 +1,10 @@
 import { entitlementAt, isEntitled, type Entitlement, type User } from '@planner/shared';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { showError } from '@/components/toast';
+import { showError, showToast } from '@/components/toast';
 import { useLocalTime } from '@/components/useLocalTime';
 import { currentSession } from '@/data/session';
-import { useSyncStatus } from '@/data/sync/loop';
+import { useUpkeep } from '@/data/useUpkeep';
 import { localBilling } from '@/device/billing';
 import { isOnline } from '@/device/network';
 import { vault } from '@/device/vault';
@@ -26,27 +26,29 @@ export function billing() {
   return localBilling({ accountId, vault, account, isOnline });
 }
 
-export const startTrial = async () => show(await billing().startTrial());
-export const restorePurchases = async () => show(await billing().restore());
+/** An answer that outlives its sign-in must not be shown to whoever signed in next. */
+async function showAnswerTo(ask: 'getEntitlement' | 'startTrial' | 'restore' | 'reconcile') {
+  const session = currentSession();
+  const entitlement = await billing()[ask]();
+  if (currentSession() === session) show(entitlement);
+  return entitlement;
+}
+
+const reconcile = () => showAnswerTo('reconcile');
+export const startTrial = () => showAnswerTo('startTrial');
+
+export async function restorePurchases(): Promise<void> {
+  const { status } = await showAnswerTo('restore');
+  showToast(status === 'active' ? 'Family plan restored' : 'Your free trial is running');
+}
 
 /** Mounted once for each signed-in account. */
 export function useEntitlementUpkeep(): void {
   useEffect(() => {
-    const accountBilling = billing();
-    let signedIn = true;
-    const showIfSignedIn = (entitlement: Entitlement) => signedIn && show(entitlement);
-    // A failure is left for the next finished sync to mend.
-    const reconcile = () => accountBilling.reconcile().then(showIfSignedIn, console.warn);
-    accountBilling.getEntitlement().then(showIfSignedIn).then(reconcile, showError);
-    const unsubscribe = useSyncStatus.subscribe(
-      (now, before) => now.syncedAt !== before.syncedAt && reconcile(),
-    );
-    return () => {
-      signedIn = false;
-      unsubscribe();
-      show(null);
-    };
+    showAnswerTo('getEntitlement').catch(showError);
+    return () => show(null);
   }, []);
+  useUpkeep(reconcile);
 }
 
 /** Null for the moment that it takes to read. It turns `expired` within a minute of its end. */
