@@ -1,15 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { makePhoto } from '../apps/api/src/test/files';
-import {
-  cardTitles,
-  expectAccessible,
-  fill,
-  shownIdeas,
-  signIn,
-  startWithAva,
-  tap,
-  test,
-} from './carer';
+import { expectAccessible } from './access';
+import { cardTitles, fill, shownIdeas, signIn, startWithAva, tap, test } from './carer';
 import { clientOf, syncedChildId } from './elsewhere';
 import { openTab } from './family';
 
@@ -97,7 +89,7 @@ test('Settings tells the backup state, and deletion empties the server and both 
   browser,
   server,
 }) => {
-  const email = await startWithAva(page, server);
+  const email = await startWithAva(page, server, 'sam@example.com');
   const phone = await clientOf(page);
   const timezone = async () => (await phone.get('/api/v1/me')).body.timezone;
   await expect.poll(timezone).toBe('Europe/London');

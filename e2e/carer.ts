@@ -14,7 +14,11 @@ export const activities: any[] = catalogue.activities;
 export async function startServer(settings: Env = {}) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'planner-journeys-'));
   const server = await spawnServer({ ...settings, DATA_DIR });
-  return { ...server, admin: (...args: string[]) => runCli(['admin', ...args], { DATA_DIR }), stop: () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })) };
+  return {
+    ...server,
+    admin: (...args: string[]) => runCli(['admin', ...args], { DATA_DIR }),
+    stop: () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })),
+  };
 }
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
@@ -46,11 +50,11 @@ export async function signIn(page: Page, server: Server, email = newEmail()) {
 }
 
 /** Sets the clock to 10:00 today in London, give or take summer time, and adds a 14-month-old. */
-export async function startWithAva(page: Page, server: Server) {
+export async function startWithAva(page: Page, server: Server, address?: string) {
   const now = new Date();
   now.setUTCHours(10, 0);
   await page.clock.setSystemTime(now);
-  const email = await signIn(page, server);
+  const email = await signIn(page, server, address);
   const born = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() - 14, 1));
   await fill(page, 'Name', 'Ava');
   await fill(page, 'Birth date', born.toISOString().slice(0, 10));

@@ -65,7 +65,10 @@ test('check 10: a relative with no sign-in and no script follows a link until it
     caption: 'Puddles',
     takenOn: '2026-04-02',
   });
-  await phone.addFile(childId, 'voice', await recordTone(page), { durationSec: 9, takenOn: '2026-04-03' });
+  await phone.addFile(childId, 'voice', await recordTone(page), {
+    durationSec: 9,
+    takenOn: '2026-04-03',
+  });
 
   const gran = await browser.newPage({
     javaScriptEnabled: false,
@@ -118,6 +121,8 @@ test('check 10: a relative with no sign-in and no script follows a link until it
   await context.setOffline(true);
   await revokeNewest(page);
   await expect(page.getByText('This link is still active', { exact: true })).toBeVisible();
+  await tap(page, 'OK');
+  await expect(page.getByRole('alert')).toBeHidden();
   expect((await gran.goto(everything))?.status()).toBe(200);
   await tap(page, 'Back');
   await openTab(page, 'Today');

@@ -21,17 +21,17 @@ const TOYS: { name: string; tone: Tone; size: number; style: ViewStyle }[] = [
 function ToyScene() {
   const styles = useStyles();
   return (
-      <View style={styles.scene}>
-        <View style={styles.disc}>
-          <Picture name="mark" size={176} />
-        </View>
-        {TOYS.map(({ style, ...tile }) => (
-          <View key={tile.name} style={style}>
-            <PictureTile {...tile} />
-          </View>
-        ))}
+    <View style={styles.scene}>
+      <View style={styles.disc}>
+        <Picture name="mark" size={176} />
       </View>
-);
+      {TOYS.map(({ style, ...tile }) => (
+        <View key={tile.name} style={style}>
+          <PictureTile {...tile} />
+        </View>
+      ))}
+    </View>
+  );
 }
 
 export function WelcomeHero() {

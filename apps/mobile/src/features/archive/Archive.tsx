@@ -68,8 +68,19 @@ export function Archive({ child }: { child: Child }) {
       title="Memories"
       actions={
         <Inline wrap style={{ gap: 0, marginRight: -space.md }}>
-        <Button compact kind="quiet" label="Share" aria-label="Share links" onPress={() => navigation.navigate('ShareLinks')} />
-        <Button compact kind="quiet" label="Export" onPress={() => navigation.navigate('Export')} />
+          <Button
+            compact
+            kind="quiet"
+            label="Share"
+            aria-label="Share links"
+            onPress={() => navigation.navigate('ShareLinks')}
+          />
+          <Button
+            compact
+            kind="quiet"
+            label="Export"
+            onPress={() => navigation.navigate('Export')}
+          />
         </Inline>
       }
       footer={
