@@ -1,11 +1,14 @@
 import type { ShareLink } from '@planner/shared';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/Dialog';
+import { TextField } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
+import { size, typeScale } from '@/theme/tokens';
 import { copyLink } from './copyLink';
 import { revokeLink, unsentRevokes } from './links';
 import { lifeInWords, scopeInWords, viewsInWords } from './linkWords';
@@ -32,10 +35,15 @@ export function LinkCard({ link, now }: { link: ShareLink; now: Date }) {
         <Text variant="small" colour="muted">
           {lifeInWords(link, now)}
         </Text>
-        <Text variant="small" colour="sky" selectable>
-          {link.url}
-        </Text>
       </Stack>
+      <TextField
+        label="Address"
+        hideLabel
+        readOnly
+        selectTextOnFocus
+        value={link.url}
+        style={styles.address}
+      />
       {revokeIsUnsent ? (
         <Notice
           picture="⏳"
@@ -51,14 +59,23 @@ export function LinkCard({ link, now }: { link: ShareLink; now: Date }) {
             compact
             kind="secondary"
             label="Copy link"
-            style={GROW}
+            style={styles.button}
             onPress={() => copyLink(link)}
           />
-          <Button compact kind="danger" label="Revoke" style={GROW} onPress={askThenRevoke} />
+          <Button
+            compact
+            kind="danger"
+            label="Revoke"
+            style={styles.button}
+            onPress={askThenRevoke}
+          />
         </Inline>
       )}
     </Card>
   );
 }
 
-const GROW = { flexGrow: 1 };
+const styles = StyleSheet.create({
+  address: { minHeight: size.touch, paddingVertical: 0, fontSize: typeScale.small.fontSize },
+  button: { flexGrow: 1 },
+});
