@@ -124,7 +124,9 @@ test('Settings tells the backup state, and deletion empties the server and both 
   await expectAccessible(page, 'Settings');
   await context.setOffline(false);
   await tap(page, 'Back up now');
+  await expect(page.getByText('Everything is backed up')).toBeVisible();
   await expect(page.getByText('All backed up')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
   await openTab(page, 'Memories');
   const everything = { values: true, media: true, words: true };
   await expect.poll(() => tracesOn(page)).toEqual(everything);

@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digest, digestStringAsync, randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { entitlementKey } from '@/device/billing';
+import { forgetHandedOn } from '@/device/handOnFile';
 import { mediaFolderOf, type MediaFolder } from '@/device/mediaFolder';
 import { serverAddress } from '@/device/serverAddress';
 import { becomeSoleInstance } from '@/device/soleInstance';
@@ -151,6 +152,7 @@ export async function eraseSession(): Promise<void> {
     await session.database.close();
     await session.library.close();
     await session.media.removeAll();
+    forgetHandedOn();
     await deleteSqliteFile(`${session.storeId}.db`);
     await vault.remove(entitlementKey(session.accountId));
     await stores.forget(session.email);

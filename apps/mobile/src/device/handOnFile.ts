@@ -6,10 +6,17 @@ export interface NamedFile {
   mimeType: string;
 }
 
+const trayFolder = () => new Directory(Paths.cache, 'handed-on');
+
+/** Removes the copy of the last file that was handed on. */
+export function forgetHandedOn(): void {
+  if (trayFolder().exists) trayFolder().delete();
+}
+
 /** Another app may still be reading the last file after the sheet shuts, so it goes only now. */
 function emptiedTray(): Directory {
-  const tray = new Directory(Paths.cache, 'handed-on');
-  if (tray.exists) tray.delete();
+  forgetHandedOn();
+  const tray = trayFolder();
   tray.create();
   return tray;
 }

@@ -8,3 +8,6 @@ export async function handOnFile({ name, mimeType }: NamedFile, bytes: Uint8Arra
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), READ_WITHIN_MS);
 }
+
+/** A download is the browser's, and the app keeps no copy. */
+export const forgetHandedOn = () => undefined;

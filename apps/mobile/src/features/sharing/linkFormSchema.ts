@@ -2,7 +2,7 @@ import { daysAfter, monthsAfter } from '@planner/shared';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
-import { readDateText } from '@/components/DateField';
+import { readDateText } from '@/components/dateText';
 import { today } from '@/components/useLocalTime';
 
 /** A date field counts only while its chip is chosen, so text left in a hidden one blocks nothing. */
