@@ -8,6 +8,7 @@ import { TYPE_LOOKS } from '../typeLooks';
 import { addPhotos } from './addPhotos';
 import { slotOf, type Draft } from './draft';
 import { keptDrafts, openDraft, useKeptDrafts } from './drafts';
+import { loadPhotoReader } from './photoRules';
 
 const GLIMPSE_LENGTH = 50;
 
@@ -20,6 +21,8 @@ const routeOf = ({ original, activityId }: Draft) =>
 export function useDraftRescue(): void {
   const navigation = useNavigation();
   useEffect(() => {
+    // Fetched ahead, so that photos can be added after the network has gone.
+    loadPhotoReader().catch(console.warn);
     for (const draft of keptDrafts().filter(({ awaitsPhotos }) => awaitsPhotos)) {
       void attempt(async () => {
         const refusals = await addPhotos(openDraft(draft), photosLeftWaiting());

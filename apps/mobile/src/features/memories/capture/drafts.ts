@@ -1,5 +1,6 @@
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { Database } from '@/data/database';
 import { useMirror } from '@/data/mirror';
 import { currentSession, useSessionState } from '@/data/session';
 import { isWorthKeeping, SLOT_PREFIX, slotOf, type Draft } from './draft';
@@ -18,22 +19,18 @@ export const keptDrafts = ({ values }: Values = useMirror.getState()) =>
 export const useKeptDraft = (slot: string) => useMirror((mirror) => keptDraft(slot, mirror));
 export const useKeptDrafts = () => useMirror(useShallow(keptDrafts));
 
-const unwritten = new Set<string>();
+const unwritten = new WeakMap<Database, Map<string, Draft | undefined>>();
 
-/** Shows at once. Keystrokes that come faster than the disk share one write. */
+/** Shows at once, and resolves when stored. Keystrokes that outrun the disk share one write. */
 export async function keepDraft(slot: string, draft: Draft | undefined): Promise<void> {
-  useMirror.setState(({ values }) => ({ values: { ...values, [slot]: draft } }));
-  if (unwritten.has(slot)) return;
   const { database } = currentSession();
-  unwritten.add(slot);
-  let begun = false;
-  await database
-    .write(({ sql }) => {
-      begun = true;
-      unwritten.delete(slot);
-      return writeDraft(sql, slot, keptDraft(slot));
-    })
-    .finally(() => begun || unwritten.delete(slot));
+  useMirror.setState(({ values }) => ({ values: { ...values, [slot]: draft } }));
+  const waiting = unwritten.get(database) ?? new Map();
+  unwritten.set(database, waiting.set(slot, draft));
+  await database.write(async ({ sql }) => {
+    const newest = waiting.get(slot);
+    if (waiting.delete(slot)) await writeDraft(sql, slot, newest);
+  });
 }
 
 function whenSignedInAs(accountId: string): Promise<void> {

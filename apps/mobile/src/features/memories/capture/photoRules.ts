@@ -1,11 +1,9 @@
 import { MAX_MEDIA_BYTES, MAX_MEGAPIXELS, MAX_PHOTOS, parseTypedDate } from '@planner/shared';
-import { createReader } from 'exifreader/core';
-import { heic, jpeg, png, webp } from 'exifreader/formats';
-import { DateTimeOriginal } from 'exifreader/tags/exif';
 import type { PickedFile } from '@/device/photoPicker';
 import type { DraftPhoto } from './draft';
 
-const reader = createReader({ formats: [jpeg, png, webp, heic], tags: [DateTimeOriginal] });
+/** It is large, so the web build fetches it after the first screen is up. */
+export const loadPhotoReader = () => import('./photoReader');
 
 /** Knows a photo by its bytes, as the server will. It throws the reason for a refusal. */
 async function examine(file: PickedFile) {
@@ -13,6 +11,7 @@ async function examine(file: PickedFile) {
   const bytes = await file.read().catch((cause: unknown) => {
     throw new Error('it couldn’t be read', { cause });
   });
+  const { reader } = await loadPhotoReader();
   const tags = await reader.load(bytes).catch((cause: unknown) => {
     throw new Error('it isn’t a JPEG, PNG, WebP or HEIC photo', { cause });
   });
