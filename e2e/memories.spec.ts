@@ -211,9 +211,15 @@ test('a denied microphone explains itself; a recording outlasts leaving and a lo
   await expectAccessible(page, 'Voice memory');
 });
 
-test('"We did this" takes one more tap, and leaves a sibling’s draft alone', async ({ page, server }) => {
+test('"We did this" takes one more tap, and leaves a sibling’s draft alone', async ({
+  page,
+  server,
+}) => {
   const birthDate = monthsAgo(20);
-  await startWithFamily(page, server, [{ name: 'Ava', birthDate }, { name: 'Leo', birthDate }]);
+  await startWithFamily(page, server, [
+    { name: 'Ava', birthDate },
+    { name: 'Leo', birthDate },
+  ]);
   await openTab(page, 'Memories');
   await tap(page, 'New memory');
   await choose(page, 'Leo');

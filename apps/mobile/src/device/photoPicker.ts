@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import * as Picker from 'expo-image-picker';
 import { accessOf, type Permission } from './access';
+import { takeFromCache } from './cacheFile';
 
 export type PhotoSource = 'library' | 'camera';
 
@@ -31,7 +32,7 @@ const UNTOUCHED: Picker.ImagePickerOptions = {
 function filesOf({ assets }: Picker.ImagePickerResult): PickedFile[] {
   return (assets ?? []).map(({ uri, fileName }) => {
     const file = new File(uri);
-    return { name: fileName ?? 'That photo', size: file.size, read: () => file.bytes() };
+    return { name: fileName ?? 'That photo', size: file.size, read: () => takeFromCache(file) };
   });
 }
 

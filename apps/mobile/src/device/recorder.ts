@@ -9,6 +9,7 @@ import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { accessOf, type Permission } from './access';
+import { takeFromCache } from './cacheFile';
 
 export interface Recording {
   seconds(): number;
@@ -59,7 +60,7 @@ export async function startRecording(): Promise<Recording> {
     isLive: () => recorder.isRecording,
     async finish() {
       await recorder.stop().finally(release);
-      return file.bytes();
+      return takeFromCache(file);
     },
   };
 }

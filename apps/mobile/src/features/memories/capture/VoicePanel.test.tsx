@@ -32,6 +32,7 @@ jest.mock('expo-keep-awake', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   File: class {
+    delete = () => undefined;
     bytes = async () => Uint8Array.of(4, 2);
   },
 }));

@@ -27,6 +27,7 @@ vi.mock('expo-image-picker', () => ({
 }));
 vi.mock('expo-file-system', () => ({
   File: class {
+    delete = () => undefined;
     size = 300;
     bytes = () =>
       sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
