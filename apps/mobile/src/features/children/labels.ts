@@ -20,6 +20,16 @@ export const AVATAR_PICTURES: Record<Avatar, string> = {
   whale: '🐳',
 };
 
+export const childOption = ({
+  id,
+  name,
+  avatar,
+}: {
+  id: string;
+  name: string;
+  avatar: Avatar;
+}) => ({ value: id, label: name, picture: AVATAR_PICTURES[avatar] });
+
 const INTEREST_PICTURES: Record<Interest, string> = {
   animals: '🐶',
   art: '🎨',

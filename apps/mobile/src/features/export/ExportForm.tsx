@@ -16,7 +16,7 @@ import { DateRangeFields, dateRangeSchema, useDateRangeForm } from '../archive/D
 import { LoadFailure } from '../archive/LoadFailure';
 import type { DateRange } from '../archive/queries';
 import { rangeInWords } from '../archive/rangeInWords';
-import { AVATAR_PICTURES } from '../children/labels';
+import { childOption } from '../children/labels';
 import { useChild, useChildren, type Child } from '../children/useChildren';
 import { MEMORIES } from '../learning/doneActivities';
 import { makePdf } from './makePdf';
@@ -86,11 +86,7 @@ export function ExportForm({
       {children.length > 1 && (
         <ChipRadios
           label="Child"
-          options={children.map(({ id, name, avatar }) => ({
-            value: id,
-            label: name,
-            picture: AVATAR_PICTURES[avatar],
-          }))}
+          options={children.map(childOption)}
           value={childId}
           onChange={setChosenId}
         />

@@ -7,7 +7,7 @@ import { confirm } from '@/components/Dialog';
 import { Row, SwitchRow } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { attempt, showError, showToast } from '@/components/toast';
-import { AVATAR_PICTURES } from '@/features/children/labels';
+import { childOption } from '@/features/children/labels';
 import { chosenChildId, useChild, useChildren, type Child } from '@/features/children/useChildren';
 import { CapturePanel } from './CapturePanel';
 import { DateFields, TagFields, WordFields } from './DetailFields';
@@ -72,11 +72,7 @@ export function MemoryForm({ start, activeChild }: { start: Draft; activeChild: 
       {children.length > 1 && (
         <ChipRadios
           label="Whose memory"
-          options={children.map(({ id, name, avatar }) => ({
-            value: id,
-            label: name,
-            picture: AVATAR_PICTURES[avatar],
-          }))}
+          options={children.map(childOption)}
           value={child.id}
           onChange={(childId) => onChange({ childId })}
         />
