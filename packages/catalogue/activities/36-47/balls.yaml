@@ -15,10 +15,10 @@
   seasons: []
   interestTags: [balls, movement]
   keywords: [through the legs, rolling, aiming]
-  materials: [A large ball]
+  materials: [A light ball no bigger than a football]
   steps:
     - Stand three steps behind your child, with your feet wide to make an arch.
-    - They put the ball on the ground, bend over and find you through their own legs.
+    - They stand with feet wide too, put the ball down, bend over and find you through their own legs.
     - With both hands, they push it back through their arch and on through yours.
     - Let them run round to fetch it while you turn your back for your go.
     - Take turns, and stand one step further apart each time that it goes through both arches.
@@ -51,16 +51,16 @@
   seasons: []
   interestTags: [balls]
   keywords: [blowing, air, table game]
-  materials: [A sheet of scrap paper, A plastic tub, Two books]
+  materials: [A sheet of scrap paper, A plastic tub, Three books]
   steps:
     - Let your child scrunch the paper into a loose ball the size of their fist or bigger.
-    - Lay the tub on its side at one end of the table, with the books as side walls.
+    - Lay the tub on its side at one end of the table, with two books as side walls.
     - Chins low and hands behind backs, take turns to give one puff.
     - When the ball goes wide, ask where they need to blow from now.
     - Count how many puffs your team needs for a goal, and try for fewer.
   say: You moved it without touching it! Big puff or little puff?
   easier: Start right by the goal mouth.
-  harder: Stand a book in midfield to steer round.
+  harder: Lay the third book in midfield to steer round.
   why: Air cannot be seen, but your child finds that it pushes, and that they can aim it.
   learningAreas: [world, maths]
   goals: [natural-world, number]
@@ -229,9 +229,9 @@
   seasons: []
   interestTags: [balls, people]
   keywords: [cooperation, carrying, planning]
-  materials: [A big soft ball, A laundry basket]
+  materials: [A big soft ball, A low laundry basket or box]
   steps:
-    - Put the basket across the room, and kneel so that you and your child are the same height.
+    - Put the basket a few steps away on a carpet, and kneel so that you are near your child's height.
     - Trap the ball between your tummies and take your hands away.
     - Ask them to call the steps as you shuffle sideways.
     - If it drops, talk about what happened and pick up from that spot.

@@ -15,7 +15,7 @@
   seasons: []
   interestTags: [space, sensory]
   keywords: [craters, moon, dropping]
-  materials: [A roasting tin, Plain flour, Three potatoes of different sizes, Old newspaper]
+  materials: [A small roasting tin, About 1 kg of plain flour, Three potatoes of different sizes, Old newspaper]
   steps:
     - Stand the tin on newspaper and fill it two fingers deep with flour. Let your child smooth the moon.
     - They hold a potato just above it, let go and lift it out carefully.
@@ -108,7 +108,7 @@
   version: 1
   title: Is the moon following us?
   emoji: 🌔
-  summary: Try to leave the moon behind on an evening walk.
+  summary: On a clear evening when the moon is up, go for a short walk and try to leave it behind.
   minAgeMonths: 41
   maxAgeMonths: 64
   minutes: 10
