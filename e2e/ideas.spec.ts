@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { cardTitles, fill, shownIdeas, signIn, startWithAva, tap, test } from './carer';
+import { daysAfter, seasonOn } from '../packages/shared/src';
+import { activities, cardTitles, shownIdeas, signIn, startWithAva, tap, test } from './carer';
+import { chip, monthsAgo, setClock, startWithFamily, text, TODAY } from './family';
 
 async function expectIndoorMorningIdeas(page: Page) {
   const ideas = await shownIdeas(page);
@@ -63,33 +65,80 @@ test('without location, ideas are indoors with no weather badge, and reach a sec
   await second.close();
 });
 
-test('the Builder refuses an empty title, and Browse finds what it saves despite a typo', async ({
+const titles = async (page: Page) => (await shownIdeas(page)).map(({ title }) => title as string);
+
+test('ideas are narrowed, swapped and hidden, and the set outlasts a restart but not its slot', async ({
   page,
   server,
 }) => {
-  await startWithAva(page, server);
-  await page.getByRole('tab', { name: 'Browse' }).click();
-  await tap(page, 'Create your own activity');
-  await tap(page, 'Start trial');
-  await fill(page, 'Step 1', 'Wave to the lorry');
-  await tap(page, 'Save activity');
-  await expect(page.getByText('Title required')).toBeVisible();
-  await fill(page, 'Title', 'Zoë’s marmalade parade');
-  await tap(page, 'Save activity');
-  await expect(page.getByRole('button', { name: 'We did this' })).toBeVisible();
-  await tap(page, 'Back');
-  await fill(page, 'Search activities', 'MARMALDE');
-  await expect(cardTitles(page)).toHaveText(['Zoë’s marmalade parade']);
+  await startWithFamily(page, server, [
+    { name: 'Ava', birthDate: monthsAgo(14), interests: ['water'] },
+  ]);
+  await tap(page, 'For Ava today');
+  await expect(page.getByTestId('activity').first()).toContainText('Ava loves water');
+  const narrowings: [string, (idea: any) => boolean][] = [
+    ['5 minutes', ({ minutes }) => minutes <= 5],
+    ['Nothing to fetch', ({ materials }) => materials.length === 0],
+    ['No mess', ({ mess }) => mess === 'none'],
+  ];
+  for (const [name, fits] of narrowings) {
+    await chip(page, name).click();
+    await expect(chip(page, name)).toBeChecked();
+    expect((await shownIdeas(page)).map(fits)).toEqual([true, true, true, true, true]);
+  }
+  await chip(page, 'Cold').click();
+  await expect(text(page, 'Good when cold')).toHaveCount(5);
+
+  const first = await titles(page);
+  await tap(page, `Swap ${first[1]}`);
+  await expect(cardTitles(page).nth(1)).not.toHaveText(first[1]!);
+  const swapped = await titles(page);
+  expect(swapped.with(1, first[1]!)).toEqual(first);
+
+  await tap(page, `Not for us: ${swapped[0]}`);
+  await expect(cardTitles(page).first()).not.toHaveText(swapped[0]!);
+  await tap(page, 'Undo');
+  await expect(cardTitles(page)).toHaveText(swapped);
+  await tap(page, `Not for us: ${swapped[2]}`);
+  await tap(page, '1 hidden idea');
+  await tap(page, `Bring back ${swapped[2]}`);
+  await expect(text(page, 'Nothing hidden')).toBeVisible();
+  await page.goBack();
+
+  const kept = await titles(page);
+  await page.reload();
+  await expect(cardTitles(page)).toHaveText(kept);
+  await expect(chip(page, 'Cold')).toBeChecked();
+
+  await setClock(page, 14);
+  await page.goto(server.url);
+  await expect(text(page, 'The morning has passed')).toBeVisible();
+  await tap(page, 'For Ava today');
+  await expect(chip(page, 'Cold')).not.toBeChecked();
+  for (const { timeSlots } of await shownIdeas(page)) expect(timeSlots).toContain('afternoon');
+  await setClock(page, 21);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'For Ava tomorrow' })).toBeVisible();
+  await expect(text(page, `Tomorrow morning · ${seasonOn(daysAfter(TODAY, 1), 1)}`)).toBeVisible();
 });
 
-test('a blank name and an impossible date are named, and what was typed stays', async ({
+test('too few ideas name the choice to loosen, and location sets the seasons', async ({
   page,
+  context,
   server,
 }) => {
-  await signIn(page, server);
-  await page.getByRole('textbox', { name: 'Birth date' }).pressSequentially('31022026');
-  await tap(page, 'Save');
-  await expect(page.getByText('Name required')).toBeVisible();
-  await expect(page.getByText('February 2026 has no day 31')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Birth date' })).toHaveValue('31/02/2026');
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: -33.9, longitude: 151.2 });
+  const hiddenIds = activities.filter(({ minutes }) => minutes <= 5).map(({ id }) => id);
+  await startWithFamily(page, server, [{ name: 'Ava', birthDate: monthsAgo(40), hiddenIds }]);
+  await tap(page, 'For Ava today');
+  await tap(page, 'Use my location');
+  await expect(text(page, `This morning · ${seasonOn(TODAY, -1)}`)).toBeVisible();
+
+  await chip(page, '5 minutes').click();
+  await expect(text(page, 'Loosen “5 minutes” or “Hidden ideas” to see more')).toBeVisible();
+  await expect(cardTitles(page)).toHaveCount(0);
+  await tap(page, 'Loosen “5 minutes”');
+  await expect(cardTitles(page)).toHaveCount(5);
+  await expect(text(page, 'Fewer than three')).toBeHidden();
 });

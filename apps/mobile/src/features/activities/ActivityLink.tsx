@@ -1,4 +1,4 @@
-import { listInWords, type Activity, type Allergen } from '@planner/shared';
+import type { Activity, Allergen } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useLargeText } from '@/components/useLargeText';
 import { space } from '@/theme/tokens';
+import { allergensInWords } from '../children/labels';
 import { ageRangeLabel, lookOf, SETTING_LABELS } from './labels';
 
 function useOpen({ id }: Activity) {
@@ -68,7 +69,9 @@ export const ActivityCard = memo(function ActivityCard({ activity, avoid }: Acti
     <Card style={styles.card}>
       <ActivitySummary activity={activity} line={line}>
         <Badge label={ageRangeLabel(activity)} />
-        {avoided.length > 0 && <Badge label={`Involves ${listInWords(avoided)}`} tone="coral" />}
+        {avoided.length > 0 && (
+          <Badge label={`Involves ${allergensInWords(avoided)}`} tone="coral" />
+        )}
         {activity.source === 'custom' && <Badge label="Mine" tone="sun" />}
       </ActivitySummary>
     </Card>

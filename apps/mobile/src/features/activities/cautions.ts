@@ -1,5 +1,4 @@
 import {
-  ageInWords,
   HAZARD_DETAILS,
   listInWords,
   monthsInWords,
@@ -8,6 +7,8 @@ import {
   type Allergen,
   type BirthDates,
 } from '@planner/shared';
+import { allergensInWords } from '../children/labels';
+import { playAgeInWords } from '../children/playAgeInWords';
 
 type Relative = BirthDates & { name: string; avoid: readonly Allergen[] };
 
@@ -20,7 +21,7 @@ export function familyCautions(
 ): string[] {
   const allergies = family.flatMap(({ name, avoid }) => {
     const found = avoid.filter((allergen) => activity.allergens?.includes(allergen));
-    return found.length > 0 ? `Involves ${listInWords(found)}, which ${name} avoids` : [];
+    return found.length > 0 ? `Involves ${allergensInWords(found)}, which ${name} avoids` : [];
   });
   const hazards = (activity.hazards ?? []).flatMap((hazard) => {
     const { name, fromMonth } = HAZARD_DETAILS[hazard];
@@ -32,7 +33,7 @@ export function familyCautions(
   const early =
     player && playAge(player, today) < activity.minAgeMonths
       ? [
-          `Made for ${monthsInWords(activity.minAgeMonths)} and up. ${player.name} is ${ageInWords(player.birthDate, today)}`,
+          `Made for ${monthsInWords(activity.minAgeMonths)} and up. ${player.name} is ${playAgeInWords(player, today)}`,
         ]
       : [];
   return [...allergies, ...hazards, ...early];

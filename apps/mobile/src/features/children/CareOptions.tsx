@@ -1,5 +1,6 @@
 import {
   ALLERGENS,
+  capitalise,
   dateInWords,
   listInWords,
   monthsInWords,
@@ -17,7 +18,7 @@ import { Disclosure } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { today } from '@/components/useLocalTime';
 import { dueDateProblem, type ChildFormResult, type ChildFormValues } from './childFormSchema';
-import { allergenLabel, SKILL_LABELS } from './labels';
+import { allergensInWords } from './labels';
 
 interface CareOptionsProps {
   control: Control<ChildFormValues, unknown, ChildFormResult>;
@@ -63,7 +64,7 @@ export function CareOptions({ control, birthDate }: CareOptionsProps) {
       <Disclosure
         picture="🥜"
         title="Things to avoid"
-        detail={avoid.value.map(allergenLabel).join(', ') || 'Allergies'}
+        detail={capitalise(allergensInWords(avoid.value)) || 'Allergies'}
       >
         <Text variant="small" colour="muted">
           We leave out ideas that use these, or their empty packets. Still check the labels on what
@@ -71,7 +72,10 @@ export function CareOptions({ control, birthDate }: CareOptionsProps) {
         </Text>
         <ChipChecks
           label="Things to avoid"
-          options={ALLERGENS.map((value) => ({ value, label: allergenLabel(value) }))}
+          options={ALLERGENS.map((value) => ({
+            value,
+            label: capitalise(allergensInWords([value])),
+          }))}
           value={avoid.value}
           onChange={avoid.onChange}
         />
@@ -79,10 +83,7 @@ export function CareOptions({ control, birthDate }: CareOptionsProps) {
       <Disclosure
         picture="🌱"
         title="Not yet"
-        detail={
-          notYet.value.map((skill) => SKILL_LABELS[skill]).join(', ') ||
-          'Skills that ideas shouldn’t need'
-        }
+        detail={capitalise(listInWords(notYet.value)) || 'Skills that ideas shouldn’t need'}
       >
         <Text variant="small" colour="muted">
           Every child goes their own way. Pick anything that isn’t part of their play just now, and
@@ -90,7 +91,7 @@ export function CareOptions({ control, birthDate }: CareOptionsProps) {
         </Text>
         <ChipChecks
           label="Not yet"
-          options={SKILLS.map((value) => ({ value, label: SKILL_LABELS[value] }))}
+          options={SKILLS.map((value) => ({ value, label: capitalise(value) }))}
           value={notYet.value}
           onChange={notYet.onChange}
         />

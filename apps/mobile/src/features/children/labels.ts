@@ -1,10 +1,9 @@
 import {
-  capitalise,
   interestTagFor,
+  listInWords,
   type Allergen,
   type Avatar,
   type Interest,
-  type Skill,
 } from '@planner/shared';
 
 export const AVATAR_PICTURES: Record<Avatar, string> = {
@@ -57,14 +56,5 @@ export function interestPicture(interest: string): string {
   return tag ? INTEREST_PICTURES[tag] : '⭐';
 }
 
-export const allergenLabel = (allergen: Allergen) =>
-  allergen === 'nuts' ? 'Tree nuts' : capitalise(allergen);
-
-export const SKILL_LABELS: Record<Skill, string> = {
-  sitting: 'Sitting',
-  crawling: 'Crawling',
-  standing: 'Standing',
-  walking: 'Walking',
-  jumping: 'Jumping',
-  talking: 'Talking',
-};
+export const allergensInWords = (allergens: readonly Allergen[]) =>
+  listInWords(allergens.map((allergen) => (allergen === 'nuts' ? 'tree nuts' : allergen)));

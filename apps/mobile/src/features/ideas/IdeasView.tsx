@@ -1,14 +1,11 @@
 import {
-  ageInWords,
   capitalise,
   isSameMoment,
-  monthsInWords,
   playAge,
   playMomentAt,
   plural,
   reasonFor,
   seasonOn,
-  usesCorrectedAge,
 } from '@planner/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
@@ -22,6 +19,7 @@ import { attempt } from '@/components/toast';
 import { useLocalTime } from '@/components/useLocalTime';
 import { Rise } from '@/device/Rise';
 import type { Library } from '../activities/useLibrary';
+import { playAgeInWords } from '../children/playAgeInWords';
 import type { Child } from '../children/useChildren';
 import { useLatitude, useWeather } from './conditions';
 import {
@@ -57,9 +55,6 @@ export function IdeasView({ child, library }: { child: Child; library: Library }
   const now = playMomentAt(localTime);
   const cards = set ? cardsOf(set, child, library, narrow) : [];
   const age = playAge(child, set ? playMomentAt(set.localTime).date : now.date);
-  const ageLabel = usesCorrectedAge(child, now.date)
-    ? `${monthsInWords(playAge(child, now.date))}, corrected`
-    : ageInWords(child.birthDate, now.date);
   const redraw = () => drawIdeas(child, library);
 
   const scroller = useRef<ScrollView>(null);
@@ -71,7 +66,7 @@ export function IdeasView({ child, library }: { child: Child; library: Library }
   return (
     <Screen
       title={`For ${child.name} ${now.date > localTime.slice(0, 10) ? 'tomorrow' : 'today'}`}
-      subtitle={`${capitalise(momentLabel(localTime, localTime))} · ${seasonOn(now.date, latitude)} · ${ageLabel}`}
+      subtitle={`${capitalise(momentLabel(localTime, localTime))} · ${seasonOn(now.date, latitude)} · ${playAgeInWords(child, now.date)}`}
       footer={<Button icon="refresh" label="Refresh" onPress={refresh} />}
       scrollRef={scroller}
     >
