@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from './access';
-import { activities, fill, signIn, startWithAva, tap, test } from './carer';
+import { cardTitles, fill, signIn, startWithAva, tap, test } from './carer';
 import { monthsAgo, openTab, startWithFamily } from './family';
 
 /** On the screen in front: the tabs behind it are laid out too. */
@@ -56,7 +56,7 @@ test('words wait offline and then sync; they are edited, deleted and restored', 
   await startWithAva(page, server);
   await startFirstMemory(page);
   await context.setOffline(true);
-  await choose(page, 'Written');
+  await choose(page, 'Words');
   await tap(page, 'Save memory');
   await expect(shown(page, 'Write a few words')).toBeVisible();
   await fill(page, 'What happened?', 'She said <duck>');
@@ -133,7 +133,7 @@ test('photos outlast a kill, an expired trial and a failed upload, and reach a n
   await expectAccessible(page, 'Photo draft');
 
   await page.route('**/media', (route) => route.abort('internetdisconnected'));
-  await choose(page, 'Written');
+  await choose(page, 'Words');
   await tap(page, 'Save memory');
   await expect(shown(page, 'You also have 2 photos')).toBeVisible();
   await tap(page, 'Save everything');
@@ -228,8 +228,9 @@ test('"We did this" takes one more tap, and leaves a sibling’s draft alone', a
   await expect(shown(page, 'Half a thought')).toBeVisible();
   await expect(shown(page, 'No memories yet')).toBeVisible();
 
-  const { id, title } = activities[0];
-  await page.goto(`${server.url}/activity/${id}`);
+  await openTab(page, 'Browse');
+  const title = await cardTitles(page).first().innerText();
+  await cardTitles(page).first().click();
   await tap(page, 'We did this');
   await expect(shown(page, 'For Ava')).toBeVisible();
   await save(page);

@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Database } from '@/data/database';
 import { useMirror } from '@/data/mirror';
 import { currentSession, useSessionState } from '@/data/session';
+import { warnBeforeUnload } from '@/device/unloadWarning';
 import { isWorthKeeping, SLOT_PREFIX, slotOf, type Draft } from './draft';
 import { writeDraft } from './draftRows';
 
@@ -27,10 +28,12 @@ export async function keepDraft(slot: string, draft: Draft | undefined): Promise
   useMirror.setState(({ values }) => ({ values: { ...values, [slot]: draft } }));
   const waiting = unwritten.get(database) ?? new Map();
   unwritten.set(database, waiting.set(slot, draft));
-  await database.write(async ({ sql }) => {
+  const stopWarning = warnBeforeUnload?.();
+  const writing = database.write(async ({ sql }) => {
     const newest = waiting.get(slot);
     if (waiting.delete(slot)) await writeDraft(sql, slot, newest);
   });
+  await writing.finally(stopWarning);
 }
 
 function whenSignedInAs(accountId: string): Promise<void> {
