@@ -83,12 +83,13 @@ const tracesOn = (page: Page) =>
     };
   });
 
-test('Settings tells the backup state, and deletion empties the server and both devices', async ({
+test('Settings tells the backup state, and deletion empties the server and every device', async ({
   page,
   context,
   browser,
   server,
 }) => {
+  test.slow();
   const email = await startWithAva(page, server, 'sam@example.com');
   const phone = await clientOf(page);
   const timezone = async () => (await phone.get('/api/v1/me')).body.timezone;
@@ -111,6 +112,12 @@ test('Settings tells the backup state, and deletion empties the server and both 
   await travel('Pacific/Auckland');
   await tap(second, 'Back up now');
   await expect.poll(timezone).toBe('Pacific/Auckland');
+
+  const signedOut = await browser.newPage();
+  await signIn(signedOut, server, email);
+  await expect(signedOut.getByText('Puddles')).toBeVisible();
+  await openTab(signedOut, 'Settings');
+  await tap(signedOut, 'Sign out');
 
   await context.setOffline(true);
   await openTab(page, 'Settings');
@@ -155,6 +162,10 @@ test('Settings tells the backup state, and deletion empties the server and both 
   }
   await second.close();
 
-  await signIn(page, server, email);
-  await expect(page.getByRole('textbox', { name: 'Birth date' })).toBeVisible();
+  // A device that was signed out finds out when the same email starts afresh on it.
+  expect((await tracesOn(signedOut)).words).toBe(true);
+  await signIn(signedOut, server, email);
+  await expect(signedOut.getByRole('textbox', { name: 'Birth date' })).toBeVisible();
+  expect((await tracesOn(signedOut)).words).toBe(false);
+  await signedOut.close();
 });

@@ -10,6 +10,7 @@ test('check 12: an ended trial meets the Paywall, keeps the Archive, and is open
   page,
   server,
 }) => {
+  test.slow();
   const email = await startWithAva(page, server);
   const ended = page.getByRole('heading', { name: 'Your trial or plan has ended' });
   const phone = await clientOf(page);

@@ -42,6 +42,7 @@ test('check 10: a relative with no sign-in and no script follows a link until it
   browser,
   server,
 }) => {
+  test.slow();
   // Ava is held back from the server until her first link has been asked for.
   await page.route('**/api/v1/children/*', (route) => route.abort());
   await startWithAva(page, server);

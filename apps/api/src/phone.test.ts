@@ -32,7 +32,11 @@ function newDevice() {
     write: async (key: string, value: string) => void values.set(key, value),
     remove: async (key: string) => void values.delete(key),
   };
-  const stores = createStoreRegister(vault, async (email) => email);
+  const stores = createStoreRegister(
+    vault,
+    async (email) => email,
+    async ({ storeId }) => disks.delete(storeId),
+  );
   return async function signInAs(server: SpawnedServer, email: string) {
     const { token } = await signIn(server, email);
     const { storeId } = await stores.choose(

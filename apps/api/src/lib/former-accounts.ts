@@ -1,6 +1,6 @@
 import { formerAccounts, users, type Db } from '@planner/db';
 import { Refusal } from '@planner/shared/backend';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { withAccountLock, type Account } from './account-lock';
 
 const MAX_FORMER_IDS = 20;
@@ -8,6 +8,11 @@ const MAX_FORMER_IDS = 20;
 /** Keeps the bare id for good, so that no phone can bring the account's journal back. */
 export async function noteAccountDeleted(tx: Db, userId: string): Promise<void> {
   await tx.insert(formerAccounts).values({ id: userId }).onConflictDoNothing();
+}
+
+export async function wasDeleted(db: Db, id: string): Promise<boolean> {
+  const { id: formerId, successorId } = formerAccounts;
+  return (await db.$count(formerAccounts, and(eq(formerId, id), isNull(successorId)))) > 0;
 }
 
 /**

@@ -61,8 +61,8 @@ export function createApi({ token, onSignedOut, ...defaults }: ApiOptions) {
     startTrial: () => call<User>('POST', '/api/v1/trial'),
     deleteAccount: () => call<unknown>('DELETE', '/api/v1/account'),
     /** True if the server lost the account `id` in a restore, and this one may take its place. */
-    succeedAccount: async (id: string) =>
-      (await call<{ succeeded: boolean }>('POST', '/api/v1/former-accounts', { id })).succeeded,
+    succeedAccount: (id: string) =>
+      call<{ succeeded: boolean; deleted: boolean }>('POST', '/api/v1/former-accounts', { id }),
 
     putRecord: (kind: RecordKind, id: string, body: object) =>
       call<ServerRecord>('PUT', recordPath(kind, id), body),

@@ -13,7 +13,7 @@ import { openDatabase, type Database } from './database';
 import { createMediaLibrary, type MediaLibrary } from './files/library';
 import { spareDrafts, sweep } from './files/sweep';
 import { mirrorSettled, startMirror, useMirror } from './mirror';
-import { createStoreRegister, type StoreOwner } from './storeRegister';
+import { createStoreRegister, type KeptStore, type StoreOwner } from './storeRegister';
 import { startSyncLoop, type SyncLoop } from './sync/loop';
 import { noteNewSignIn } from './sync/round';
 
@@ -47,8 +47,17 @@ const enterBroken = (error: unknown) =>
 /** For the routes that need no sign-in. */
 export const publicApi = createApi({ baseURL: serverAddress });
 
-const stores = createStoreRegister(vault, (email) =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, email),
+async function eraseStore({ storeId, accountId }: KeptStore): Promise<void> {
+  await mediaFolderOf(storeId).removeAll();
+  forgetHandedOn();
+  await vault.remove(entitlementKey(accountId));
+  await deleteSqliteFile(`${storeId}.db`);
+}
+
+const stores = createStoreRegister(
+  vault,
+  (email) => digestStringAsync(CryptoDigestAlgorithm.SHA256, email),
+  eraseStore,
 );
 
 let open: { session: Session; stop(): void } | null = null;
@@ -151,10 +160,7 @@ export async function eraseSession(): Promise<void> {
   try {
     await session.database.close();
     await session.library.close();
-    await session.media.removeAll();
-    forgetHandedOn();
-    await deleteSqliteFile(`${session.storeId}.db`);
-    await vault.remove(entitlementKey(session.accountId));
+    await eraseStore(session);
     await stores.forget(session.email);
     // Last, so that after a kill or a failure the server's answer to this sign-in starts it again.
     await vault.remove(SIGN_IN_KEY);

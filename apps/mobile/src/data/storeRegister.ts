@@ -8,11 +8,17 @@ export interface StoreOwner {
   storeId: string;
 }
 
+export type KeptStore = Omit<StoreOwner, 'email'>;
+
 /**
  * Which store each email address has on this phone. A server restored from a backup has never
  * heard of a later account, so its owner signs in to a new id, which must carry on the same store.
  */
-export function createStoreRegister(vault: Vault, digest: (text: string) => Promise<string>) {
+export function createStoreRegister(
+  vault: Vault,
+  digest: (text: string) => Promise<string>,
+  erase: (store: KeptStore) => Promise<unknown>,
+) {
   const keyOf = async (email: string) => `store-${await digest(email)}`;
 
   async function remember({ email, accountId, storeId }: StoreOwner): Promise<void> {
@@ -26,11 +32,14 @@ export function createStoreRegister(vault: Vault, digest: (text: string) => Prom
     async choose(api: Pick<Api, 'getUser' | 'succeedAccount'>): Promise<StoreOwner> {
       const { id: accountId, email } = await api.getUser();
       const saved = await vault.read(await keyOf(email));
-      const last = saved ? (JSON.parse(saved) as Omit<StoreOwner, 'email'>) : null;
-      const carriesOn =
-        last && (last.accountId === accountId || (await api.succeedAccount(last.accountId)));
+      const last = saved ? (JSON.parse(saved) as KeptStore) : null;
+      const former =
+        last && last.accountId !== accountId ? await api.succeedAccount(last.accountId) : null;
+      const carriesOn = last && (!former || former.succeeded);
       const owner = { accountId, email, storeId: carriesOn ? last.storeId : accountId };
       await remember(owner);
+      // This phone was signed out when the account was deleted, so it hears only now.
+      if (last && former?.deleted) await erase(last);
       return owner;
     },
   };
