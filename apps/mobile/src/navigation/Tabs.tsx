@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useUpkeep } from '@/data/useUpkeep';
 import { useAccountUpkeep } from '@/features/account/useAccountUpkeep';
 import { useEntitlementUpkeep } from '@/features/billing/useEntitlement';
 import { useDraftRescue } from '@/features/memories/capture/DraftNotices';
 import { useReminderUpkeep } from '@/features/reminders/upkeep';
-import { sendUnsentRevokes } from '@/features/sharing/links';
+import { useRevokeUpkeep } from '@/features/sharing/useRevokeUpkeep';
 import { BrowseScreen } from '@/screens/BrowseScreen';
 import { DashboardScreen } from '@/screens/DashboardScreen';
 import { MemoriesScreen } from '@/screens/MemoriesScreen';
@@ -17,7 +16,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 /** The tabs lie under every signed-in screen, so they also host the account's background upkeep. */
 export function Tabs() {
   useAccountUpkeep();
-  useUpkeep(sendUnsentRevokes);
+  useRevokeUpkeep();
   useEntitlementUpkeep();
   useDraftRescue();
   useReminderUpkeep();
