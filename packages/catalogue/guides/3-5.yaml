@@ -59,4 +59,4 @@
     - Sing one line of a song, and leave a gap in case they want the next.
     - Show them each bright thing as you fold the washing, and linger on the ones that they stare at.
     - Pat the beat of a song softly on their legs or tummy.
-  activityIds: [falling-colours, pat-a-cake-feet, bashful-sock]
+  activityIds: [sing-my-note, pat-a-cake-feet, bashful-sock]

@@ -32,7 +32,7 @@
     - Give them a cloth book to hold while you read from another.
     - Skip the printed words if you like, and just name one thing on each page.
     - Share a book at the same point each evening, cuddled up in the same spot.
-  activityIds: [a-book-to-wrestle, pat-the-animal, the-star-that-waits]
+  activityIds: [a-book-to-wrestle, pat-the-animal, page-flipper]
 
 - band: 6-8
   area: maths

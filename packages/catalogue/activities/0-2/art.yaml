@@ -15,14 +15,14 @@
   seasons: []
   interestTags: [art, sensory]
   keywords: [black and white, looking, patterns]
-  materials: [Two sheets of white paper, A black pen for you to use]
+  materials: [A sheet of white paper, A thick black felt pen for you to use]
   steps:
-    - Away from your baby, fill one sheet with black stripes as wide as your thumb. Put a big bullseye on the other.
+    - Away from your baby, fold the paper in half. Colour three stripes as wide as your thumb on one side, and a bullseye on the other.
     - Hold the stripes about 25 cm from their face, on the side that they are already facing.
     - Keep the sheet quite still. Their eyes may creep along one edge for a long time.
-    - When they look away, give them a short rest and bring up the bullseye.
+    - When they look away, give them a short rest and turn to the bullseye.
   say: Black, white, black, white. You're having a really good look.
-  easier: Show one thick black line on its own.
+  easier: Fold the paper again, so that only one stripe shows.
   harder: Turn the stripes slowly from upright to sideways while they watch.
   why: Newborn sight is blurry, and dark beside light is the easiest thing to pick out. Holding a gaze on it is real work.
   learningAreas: [world, maths]
@@ -53,7 +53,7 @@
   materials: [A table lamp]
   steps:
     - Dim the room and sit close to a pale wall, with your baby in one arm and the lamp behind you, off to your free side.
-    - Raise your free hand until its shadow falls in front of them.
+    - Raise your free hand close to the wall, until a crisp shadow falls in front of them.
     - Flap your fingers to catch their eye, then let the bird sit still.
     - Fly it a short way, slowly enough for their gaze to keep up, and perch again.
     - Close your hand to put the bird to bed.

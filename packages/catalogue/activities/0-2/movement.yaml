@@ -296,7 +296,7 @@
   seasons: []
   interestTags: [movement]
   keywords: [tummy time, propping, head control]
-  materials: [A hand towel, A bright toy]
+  materials: [A hand towel, A bright baby toy]
   steps:
     - Roll the towel tightly, about as thick as your wrist, and put it on the floor.
     - Lay your baby over it so that it runs under their armpits, with both arms and their chin in front.

@@ -266,7 +266,7 @@
     - After each one, look down. If their eyes are open, stop and share a moment before the next.
   say: Shake, fold, pat. That's your vest. How are you doing down there?
   easier: With no sling, lay them on the floor and fold beside them, well clear of their face.
-  harder: Walk each pile to its room, pausing in doorways as the light and sounds change.
+  harder: Carry one folded thing to its room, with your other hand on your baby. Keep off stairs, and pause in doorways as the light changes.
   why: Held close, your baby hears the names of their people and joins in with family life while you get a job done.
   learningAreas: [personal, communication]
   goals: [relationships, listening]

@@ -15,9 +15,9 @@
   seasons: []
   interestTags: [pretend, people]
   keywords: [puppet, faces, spoon]
-  materials: [An old wooden spoon, A black pen for you to use]
+  materials: [An old wooden spoon, A black felt pen for you to use]
   steps:
-    - Draw two big eyes and a smile on one side of the spoon, and let it dry.
+    - Draw two big eyes and a smile on one side of the spoon.
     - Lay your baby on the floor. Bob the spoon into view, just beyond their reach, and greet them in a small, high voice.
     - When they have had a good stare, twirl it to the blank side and fall silent.
     - Count to three and twirl the face back.

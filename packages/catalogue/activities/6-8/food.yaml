@@ -2,7 +2,7 @@
   version: 1
   title: Loaded spoon
   emoji: 🥄
-  summary: You fill the spoon and your baby flies it in.
+  summary: At a meal with some mash ready, you fill the spoon and your baby flies it in.
   minAgeMonths: 6
   maxAgeMonths: 11
   minutes: 10
@@ -37,7 +37,7 @@
   version: 1
   title: Little broccoli trees
   emoji: 🥦
-  summary: Get to know a vegetable that comes with its own handle.
+  summary: When you have soft-cooked broccoli to spare, get to know a vegetable that comes with its own handle.
   minAgeMonths: 6
   maxAgeMonths: 11
   minutes: 10
@@ -88,7 +88,7 @@
   keywords: [open cup, sipping, mealtimes]
   materials: [A small plastic cup, A cup for you, Drinking water]
   steps:
-    - At a meal, with your baby sitting upright, put a finger's depth of water in each cup.
+    - At a meal, with your baby strapped upright in their high chair, put a finger's depth of water in each cup.
     - Tap the cups together, drink from yours and finish with a loud aah.
     - Hold theirs by the base and let their hands close round the sides.
     - Tip it only until the water touches their top lip, and let them do the sipping.
@@ -144,7 +144,7 @@
   version: 1
   title: Little pickings
   emoji: 🍠
-  summary: Scatter a few soft scraps for your baby to rake up and get out of their own fist.
+  summary: When you have cooked sweet potato left over, scatter a few soft scraps for your baby to rake up.
   minAgeMonths: 8
   maxAgeMonths: 11
   minutes: 8

@@ -55,8 +55,8 @@
   steps:
     - Stand the bowl on the towel and add just enough lukewarm water to float the tubs.
     - Hold your baby between your legs on the floor, with the bowl at their knees.
-    - Blow one boat across to them.
-    - Let them bat it away and wait for it to drift back, as often as it takes.
+    - With your free hand, nudge one boat across to them.
+    - Let them bat it away, and send it back as often as it takes.
     - When a boat is captured, let them inspect it, then launch the other.
   say: Here comes your boat. Oh, it sailed off! Slowly, slowly. Got it.
   easier: Pin a boat against the near side with your finger.
@@ -89,7 +89,7 @@
   keywords: [washing, doing it myself, after meals]
   materials: [Two clean flannels]
   steps:
-    - Wring out both flannels in plain warm water, and give one to your baby.
+    - Wring out both flannels in plain warm water, then sit down with your baby and give them one.
     - Wipe your own chin with the other, slowly, and say how nice it feels.
     - Theirs will go to their mouth for a suck. Tell them that they are washing their lips.
     - Name any other part that it touches on its travels.
@@ -126,12 +126,12 @@
   steps:
     - Once the rain has stopped, find a puddle away from traffic and stand at its edge, with your baby held firmly in both arms.
     - Let them gaze at the shine, and any branches or roofs in it.
-    - Say ready, and tap the water once with your shoe.
+    - Say ready, and tap the water once with your toe, keeping your heel on the ground.
     - Watch the rings spread until the picture comes back.
     - Lift your toe again and wait for a sound or a bounce from them before you tap.
   say: Ready? Tap! All wobbly. And still again.
   easier: Let them watch from the buggy, strapped in and with its brake on.
-  harder: Tap at the far end, so that they follow the ripples all the way across.
+  harder: Find a longer puddle, so that they follow the ripples further.
   why: Your baby watches one small action travel, and waits with you for it to settle.
   learningAreas: [world, communication]
   goals: [natural-world, listening]
