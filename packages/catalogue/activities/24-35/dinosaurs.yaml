@@ -157,7 +157,7 @@
   keywords: [stegosaurus, triangles, sizes]
   materials: [Two bath towels, Stiff card, Scissors for the adult, An adult sock]
   steps:
-    - Cut five card triangles. Make one as wide as your hand is long, two a bit smaller, and two as wide as your palm.
+    - Cut five card triangles with blunt tips. Make one as wide as your hand is long, two a bit smaller, and two as wide as your palm.
     - Roll up the towels and push them tightly side by side as a body. Tuck the sock in at one end for a tail.
     - Tell your child that stegosaurus has lost its plates, and feel the three corners of one.
     - Ask for the biggest, and let them wedge it in the crack, in the middle of the back.

@@ -128,7 +128,7 @@
     - Hold the lids on and stomp about, shaking one each for a count of thirty.
     - Swap tubs and go again, to keep it fair.
     - Open them and compare. Ask what job the stones did, and what we use instead.
-  say: Same leaves, same shaking. Why is this one all mushy?
+  say: Same leaves, same shaking. Why is this one so bruised and torn?
   easier: Roll the tubs back and forth between you on the ground.
   harder: Try smooth pebbles against rough ones, or a few against many.
   why: Your child tests an idea about the distant past with a model, much as scientists do.
@@ -192,7 +192,7 @@
   seasons: []
   interestTags: [dinosaurs, sensory]
   keywords: [fossils, diet, evidence]
-  materials: [Three lumps of play dough, Snips of grass or herbs, A few bits of broken dry pasta, A teaspoon, A tray]
+  materials: [Three lumps of play dough, Snips of grass or herbs, A few bits of broken dry pasta, A teaspoon, A tray, A scrap of paper]
   steps:
     - In secret, roll leaves into one lump, pasta bones into another and both into the third.
     - Tell your child that dinosaur poo can turn to stone, and that scientists really do study it.
@@ -201,7 +201,7 @@
     - Let them make a mystery dropping for you, and correct your verdict.
   say: Bits of bone! What does that tell us about who did this?
   easier: Have two lumps, and chomp or nibble to show who made each.
-  harder: Hide something odd, like a paper fish scale, and ask where that dinosaur might have lived.
+  harder: Hide something odd, like a tiny fish torn from paper, and ask where that dinosaur might have lived.
   why: Grand new words are easy to remember when they answer a question that your child finds hilarious.
   learningAreas: [communication, world]
   goals: [speaking, natural-world]

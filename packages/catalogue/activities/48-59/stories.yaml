@@ -297,7 +297,7 @@
   keywords: [blending, chalk, phonics]
   materials: [Chunky chalk]
   steps:
-    - On paving away from traffic, chalk three circles from left to right. Write s, a and t in them.
+    - On paving away from traffic, chalk three circles from left to right. Write s, a and t in them, and say each sound together.
     - Your child jumps sideways from one to the next, calling each sound.
     - Send them across again, faster, until the sounds run into a word.
     - On the far bank, they say it and act it out.

@@ -15,12 +15,12 @@
   seasons: []
   interestTags: [vehicles, sensory]
   keywords: [friction, surfaces, testing]
-  materials: [A chunky toy lorry or car, A tray, A cushion, A towel, A newspaper, Three spoons]
+  materials: [A chunky toy lorry or car, A tray, A cushion, A towel, A newspaper, Four spoons]
   steps:
     - Tell your child that steep roads sometimes have a gravel lane to stop runaway lorries.
-    - Lean the tray on the cushion, let the lorry go, and mark its stopping place with a spoon.
+    - On a hard floor, lean the tray upside down on the cushion. Let the lorry roll down it, and mark its stopping place with a spoon.
     - Have them stroke the towel, the newspaper and a jumper, and predict the best stopper.
-    - Lay each at the foot of the ramp in turn, always starting from the same spot.
+    - Lay each at the foot of the ramp in turn, always starting from the same spot. Mark each stop with a spoon.
     - Compare the spoons, and ask what the winner has that the others lack.
   say: It stopped much sooner on that one. What did the wheels feel?
   easier: Test only the bare floor against the towel.
@@ -89,7 +89,7 @@
   materials: [Two metres of string, A light plastic mug with a handle, A rolled sock as passenger]
   steps:
     - Hold one end of the string on the top of a chair back, and let your child thread on the mug.
-    - They load the passenger, then take the other end across the room and down to the floor.
+    - Keep the mug at the top. They wedge the passenger in tightly, then take the other end across the room and down to the floor.
     - Let the mug go. If it sticks, ask what they could do with their end.
     - Try slack and tight, near and far, until it runs all the way.
     - Ask how to get it back to the top without touching it.
