@@ -126,7 +126,7 @@
     - Lay it over the mug, and drip water into the middle from a fingertip, one drop at a time.
     - Name the colours as they spread out.
     - Before testing green and brown, ask what they think is hiding in each.
-    - When the rings are dry, pinch each in the centre to make a flower.
+    - Pinch each damp piece in the centre to make a flower, and stand the bunch in the mug.
   say: You only used black. Where has that blue been all this time?
   easier: Scribble a blob, and set a wet finger on it.
   harder: Secretly draw a ring with one pen, and have them identify it from its colours.

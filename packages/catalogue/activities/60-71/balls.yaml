@@ -52,7 +52,7 @@
   keywords: [India, seven stones, throwing]
   materials: [Five to seven plastic tubs of different sizes, A rolled pair of socks]
   steps:
-    - Stack the tubs, biggest at the bottom. In India this is played with seven flat stones.
+    - Stack the tubs upside down, biggest at the bottom. In India this is played with seven flat stones.
     - Your child has three throws, from four steps away, to topple them.
     - As soon as they fall, your child runs in to restack while you fetch the sock ball and carry it to the throwing line.
     - If they finish and shout "Lagori!" before you roll it against their feet, they win the round.

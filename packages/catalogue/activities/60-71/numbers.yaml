@@ -195,7 +195,7 @@
     - Your child lays the peg at the very end of the strip, and makes a mark where it stops.
     - They move it up to the mark and repeat, all the way along.
     - Number the marks together, and talk about why the start is zero.
-    - Send them off to measure a shoe, a cushion and your arm.
+    - Send them off to measure a shoe, a cushion and your hand, to the nearest mark.
     - They record each with a picture or a word and its number, then tell you which was longest.
   say: Is the end lined up with zero? Now, how many pegs long is it?
   easier: Make the marks yourself, and stop at five.
