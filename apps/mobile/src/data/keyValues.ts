@@ -1,9 +1,18 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql as fragment } from 'drizzle-orm';
 import type { Sql } from './database';
+import { prepared } from './prepared';
 import { settings } from './schema';
 
+const selectValue = prepared((sql) =>
+  sql
+    .select()
+    .from(settings)
+    .where(eq(settings.key, fragment.placeholder('key')))
+    .prepare(),
+);
+
 export async function readValue<Value>(sql: Sql, key: string): Promise<Value | undefined> {
-  const row = await sql.select().from(settings).where(eq(settings.key, key)).get();
+  const row = await selectValue(sql).get({ key });
   return (row?.value ?? undefined) as Value | undefined;
 }
 

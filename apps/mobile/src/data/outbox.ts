@@ -1,15 +1,34 @@
 import type { RecordKind } from '@planner/shared';
-import { and, eq, isNotNull, ne, or, sql as fragment, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  isNotNull,
+  ne,
+  or,
+  sql as fragment,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { Database, Sql, Transaction } from './database';
+import { prepared } from './prepared';
 import { outbox, type Write } from './schema';
 
 export const FRESH_START = { failures: 0, retryAt: 0, problem: null };
 
-export const isWriteOf = (kind: RecordKind, id: string) =>
+export const isWriteOf = (kind: RecordKind | Placeholder, id: string | Placeholder) =>
   and(eq(outbox.recordId, id), eq(outbox.kind, kind));
 
+const selectWrites = prepared((sql) =>
+  sql
+    .select()
+    .from(outbox)
+    .where(isWriteOf(fragment.placeholder('kind'), fragment.placeholder('id')))
+    .orderBy(outbox.position)
+    .prepare(),
+);
+
 export const writesOf = (sql: Sql, kind: RecordKind, id: string) =>
-  sql.select().from(outbox).where(isWriteOf(kind, id)).orderBy(outbox.position);
+  selectWrites(sql).all({ kind, id });
 
 type NewWrite = Pick<Write, 'kind' | 'recordId' | 'action'> &
   Partial<Pick<Write, 'before' | 'after'>>;

@@ -1,6 +1,7 @@
 import { foldText, type FieldsOf, type LiveRecord, type RecordKind } from '@planner/shared';
-import { and, eq, getTableColumns, sql as fragment } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql as fragment, type Placeholder } from 'drizzle-orm';
 import type { Sql, Transaction } from './database';
+import { prepared } from './prepared';
 import { records, type AnyFields, type RecordRow } from './schema';
 
 /** A record as screens see it. */
@@ -32,11 +33,18 @@ export function rowFromServer(kind: RecordKind, record: LiveRecord<RecordKind>):
   return { kind, id, createdAt, updatedAt, revision, deletedAt, fields };
 }
 
-export const isRecord = (kind: RecordKind, id: string) =>
+const isRecord = (kind: RecordKind | Placeholder, id: string | Placeholder) =>
   and(eq(records.kind, kind), eq(records.id, id));
 
-export const findRow = (sql: Sql, kind: RecordKind, id: string) =>
-  sql.select().from(records).where(isRecord(kind, id)).get();
+const selectRow = prepared((sql) =>
+  sql
+    .select()
+    .from(records)
+    .where(isRecord(fragment.placeholder('kind'), fragment.placeholder('id')))
+    .prepare(),
+);
+
+export const findRow = (sql: Sql, kind: RecordKind, id: string) => selectRow(sql).get({ kind, id });
 
 function searchTextOf(fields: AnyFields): string {
   if (!('takenOn' in fields)) return '';

@@ -1,8 +1,9 @@
 import { and, eq, isNull, lt, lte, ne, notExists, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { ApiError } from '../apiError';
-import type { Sql, Transaction } from '../database';
+import type { Transaction } from '../database';
 import { amendWrite, dropWrite, dropWritesOf, FRESH_START } from '../outbox';
+import { prepared } from '../prepared';
 import { findRow } from '../rows';
 import { outbox, type Write } from '../schema';
 import type { SyncContext } from './context';
@@ -20,7 +21,7 @@ export async function push(context: SyncContext): Promise<number | null> {
   const { database, now } = context;
   for (;;) {
     const next = await database.write(async ({ sql }) => {
-      const write = await nextWrite(sql);
+      const write = await nextWrite(sql).get();
       if (!write || mustWait(write, now())) return { waitUntil: write?.retryAt ?? null };
       if (!write.sent)
         await sql.update(outbox).set({ sent: true }).where(eq(outbox.position, write.position));
@@ -53,7 +54,7 @@ const mustWait = ({ retryAt, failures }: Write, now: number) =>
   retryAt > now && retryAt - now <= backoffAfter(failures);
 
 /** A failed write holds up only its own record, and never that record's deletion. */
-function nextWrite(sql: Sql): Promise<Write | undefined> {
+const nextWrite = prepared((sql) => {
   const earlier = alias(outbox, 'earlier');
   const earlierOfSameRecord = sql
     .select({ position: earlier.position })
@@ -67,8 +68,8 @@ function nextWrite(sql: Sql): Promise<Write | undefined> {
     )
     .orderBy(outbox.position)
     .limit(1)
-    .get();
-}
+    .prepare();
+});
 
 function recordFailure({ database, now }: SyncContext, write: Write, error: unknown) {
   const { problem, status, reply } = error instanceof ApiError ? error : new ApiError('failed', '');
