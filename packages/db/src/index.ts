@@ -1,3 +1,4 @@
+import { oncePer } from '@planner/shared';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 export * from './schema';
@@ -13,11 +14,4 @@ export interface Database {
 }
 
 /** Builds a query once for each database or transaction, since building costs more than running. */
-export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
-  const built = new WeakMap<Db, Query>();
-  return (db) => {
-    const query = built.get(db) ?? build(db);
-    built.set(db, query);
-    return query;
-  };
-}
+export const prepared = <Query>(build: (db: Db) => Query) => oncePer(build);

@@ -13,6 +13,7 @@ export * from './ideas/suggest';
 export * from './markup';
 export * from './merge';
 export * from './moment';
+export * from './once-per';
 export * from './protocol';
 export * from './recap';
 export * from './reminders';

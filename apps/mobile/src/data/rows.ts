@@ -33,7 +33,7 @@ export function rowFromServer(kind: RecordKind, record: LiveRecord<RecordKind>):
   return { kind, id, createdAt, updatedAt, revision, deletedAt, fields };
 }
 
-const isRecord = (kind: RecordKind | Placeholder, id: string | Placeholder) =>
+export const isRecord = (kind: RecordKind | Placeholder, id: string | Placeholder) =>
   and(eq(records.kind, kind), eq(records.id, id));
 
 const selectRow = prepared((sql) =>
