@@ -1,4 +1,4 @@
-import Svg, { Path } from 'react-native-svg';
+import { Stroke } from '@/device/Stroke';
 import type { Colour } from '@/theme/tokens';
 import { usePalette } from '@/theme/useTheme';
 
@@ -26,6 +26,8 @@ const PATHS = {
   edit: 'M4 20l1-4.5L16 4.5 19.5 8l-11 11zM13.5 7l3.5 3.5',
 } as const;
 
+const PEN = { strokeWidth: 2.4, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
 export type IconName = keyof typeof PATHS;
 
 interface IconProps {
@@ -37,16 +39,6 @@ interface IconProps {
 
 export function Icon({ name, colour = 'ink', size = 22, filled }: IconProps) {
   const paint = usePalette()[colour];
-  return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
-      <Path
-        d={PATHS[name]}
-        stroke={paint}
-        fill={filled ? paint : 'none'}
-        strokeWidth={2.4}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
-  );
+  const fill = filled ? paint : 'none';
+  return <Stroke size={size} path={{ d: PATHS[name], stroke: paint, fill, ...PEN }} />;
 }

@@ -1,6 +1,6 @@
 import { plural, type Activity } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ListScreen } from '@/components/Screen';
@@ -14,12 +14,16 @@ import type { Library } from '@/features/activities/useLibrary';
 import { WithLibrary } from '@/features/activities/WithLibrary';
 import { useActiveChild } from '@/features/children/useChildren';
 
+const CARDS_IN_VIEW = 6;
+
 function Browse({ library }: { library: Library }) {
   const navigation = useNavigation();
   const child = useActiveChild();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const { shown, lockedCount, filteredOut } = useBrowseResults(library, query, filters);
+  // New results show a screenful at once, and the rest of the list follows out of sight.
+  const isNewSearch = useDeferredValue(query) !== query;
   const forChild = child && filters.age === 'child' && !filters.favourites && !filters.mine;
 
   const locked = (
@@ -62,7 +66,8 @@ function Browse({ library }: { library: Library }) {
         />
       }
       list={{
-        data: shown,
+        data: isNewSearch ? shown.slice(0, CARDS_IN_VIEW) : shown,
+        initialNumToRender: CARDS_IN_VIEW,
         renderItem,
         ListEmptyComponent: lockedCount > 0 ? null : noMatches,
         ListFooterComponent: lockedCount > 0 ? locked : null,

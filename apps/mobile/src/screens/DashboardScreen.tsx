@@ -5,6 +5,7 @@ import { RowCard } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/components/useLocalTime';
 import { useMirror } from '@/data/mirror';
+import { usePreparedSearch } from '@/features/activities/useBrowseResults';
 import { useLibrary } from '@/features/activities/useLibrary';
 import { SubscriptionRow } from '@/features/billing/SubscriptionRow';
 import { ChildChips } from '@/features/children/ChildChips';
@@ -23,6 +24,7 @@ export function DashboardScreen() {
   const navigation = useNavigation();
   const library = useLibrary();
   const today = useToday();
+  usePreparedSearch(library);
 
   useEffect(() => {
     if (useMirror.getState().children.length === 0 && navigation.isFocused())

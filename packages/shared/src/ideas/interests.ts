@@ -5,19 +5,19 @@ import { INTEREST_WORDS } from './interest-words';
 
 let tagByKey: Map<string, Interest> | undefined;
 
-function tagOfTerm(term: string): Interest | undefined {
+function tagOfKey(key: string): Interest | undefined {
   tagByKey ??= new Map(
     INTERESTS.flatMap((tag) =>
       [tag, ...INTEREST_WORDS[tag].split(',')].map((word) => [termKey(word), tag] as const),
     ),
   );
-  return tagByKey.get(termKey(term));
+  return tagByKey.get(key);
 }
 
 /** "Diggers" is vehicles. A phrase goes by its last known word: "big yellow diggers" is too. */
 export function interestTagFor(typed: string): Interest | null {
   const terms = [typed, ...foldedWords(typed).reverse()];
-  return terms.map(tagOfTerm).find(Boolean) ?? null;
+  return terms.map(termKey).map(tagOfKey).find(Boolean) ?? null;
 }
 
 /** A child's interests that all mean one thing, and so score once. */
@@ -46,12 +46,21 @@ interface Subjects {
 
 const subjectsByActivity = new WeakMap<Activity, Subjects>();
 
+// The same few hundred tags and keywords recur all through the catalogue.
+const subjectKeys = new Map<string, string>();
+
+function subjectKey(subject: string): string {
+  const key = subjectKeys.get(subject) ?? termKey(subject);
+  subjectKeys.set(subject, key);
+  return key;
+}
+
 export function subjectsOf(activity: Activity): Subjects {
   let subjects = subjectsByActivity.get(activity);
   if (!subjects) {
     subjects = {
-      tags: activity.interestTags.map((tag) => tagOfTerm(tag) ?? termKey(tag)),
-      keys: new Set([...activity.interestTags, ...(activity.keywords ?? [])].map(termKey)),
+      tags: activity.interestTags.map(subjectKey).map((key) => tagOfKey(key) ?? key),
+      keys: new Set([...activity.interestTags, ...(activity.keywords ?? [])].map(subjectKey)),
     };
     subjectsByActivity.set(activity, subjects);
   }

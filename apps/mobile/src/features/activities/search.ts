@@ -2,7 +2,7 @@ import { foldedWords, interestTagFor, singularKey, type Activity } from '@planne
 import MiniSearch, { type QueryCombination } from 'minisearch';
 
 const MOST_QUERY_WORDS = 8;
-const INDEXED_PER_TURN = 40;
+const INDEXED_PER_TURN = 20;
 const FILLER_WORDS = new Set('a an and at for in of on the to with'.split(' '));
 
 const FIELDS: Record<string, (activity: Activity) => string> = {

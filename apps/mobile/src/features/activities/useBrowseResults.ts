@@ -9,13 +9,20 @@ import type { Filters } from './filters';
 import type { Library } from './library';
 import { prepareSearch } from './search';
 
+/** Indexes the library in the background, so that the first search waits for nothing. */
+export function usePreparedSearch(library: Library | null): void {
+  useEffect(() => {
+    if (library) [library.catalogue.activities, library.own].forEach(prepareSearch);
+  }, [library]);
+}
+
 export function useBrowseResults(library: Library, query: string, filters: Filters): BrowseResults {
   const child = useActiveChild();
   const today = useToday();
   const favouriteIds = useFavouriteIds();
   const entitled = useIsEntitled();
 
-  useEffect(() => [library.catalogue.activities, library.own].forEach(prepareSearch), [library]);
+  usePreparedSearch(library);
 
   return useMemo(
     () =>

@@ -6,7 +6,7 @@ import {
   playMomentAt,
   suitsChild,
 } from '@planner/shared';
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { RowCard } from '@/components/Card';
 import { Shelf } from '@/components/Chip';
 import { Section } from '@/components/Section';
@@ -16,7 +16,7 @@ import { ActivityRow, ActivityTile } from '../activities/ActivityLink';
 import type { Library } from '../activities/useLibrary';
 import { profileOf, type Child } from '../children/useChildren';
 import { cardsOf } from './drawIdeas';
-import { useLatestSet } from './history';
+import { useLatestSet, type IdeaSet } from './history';
 import { momentLabel } from './momentLabel';
 
 const MOST_NEW_TILES = 12;
@@ -26,9 +26,13 @@ interface Props {
   library: Library;
 }
 
-export function LastIdeas({ child, library }: Props) {
+export function LastIdeas(props: Props) {
+  // A new set is drawn on the screen above this one, which must not wait for it here.
+  return <SetRows {...props} set={useDeferredValue(useLatestSet(props.child.id))} />;
+}
+
+const SetRows = memo(function SetRows({ child, library, set }: Props & { set?: IdeaSet }) {
   const localTime = useLocalTime();
-  const set = useLatestSet(child.id);
   if (!set || playMomentAt(set.localTime).date < localTime.slice(0, 10)) return null;
   const cards = cardsOf(set, child, library);
   if (cards.length === 0) return null;
@@ -48,7 +52,7 @@ export function LastIdeas({ child, library }: Props) {
       </RowCard>
     </Section>
   );
-}
+});
 
 export function NewThisMonth({ child, library: { catalogue } }: Props) {
   const age = playAge(child, useToday());

@@ -8,6 +8,7 @@ import {
   type WeatherKind,
 } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Button } from '@/components/Button';
 import { Chip, Shelf, toggled } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
@@ -33,7 +34,7 @@ function toggleNarrowing(narrowing: Narrowing, redraw: () => Promise<void>): Pro
   return redraw();
 }
 
-export function IdeaControls({
+export const IdeaControls = memo(function IdeaControls({
   weather,
   redraw,
 }: {
@@ -73,7 +74,7 @@ export function IdeaControls({
       </Shelf>
     </Stack>
   );
-}
+});
 
 /** Says which of the carer's own choices left fewer than three ideas. */
 export function LoosenNotice({ child, redraw }: { child: Child; redraw(): Promise<void> }) {

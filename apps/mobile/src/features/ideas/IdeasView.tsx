@@ -8,7 +8,7 @@ import {
   seasonOn,
 } from '@planner/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -55,7 +55,7 @@ export function IdeasView({ child, library }: { child: Child; library: Library }
   const now = playMomentAt(localTime);
   const cards = set ? cardsOf(set, child, library, narrow) : [];
   const age = playAge(child, set ? playMomentAt(set.localTime).date : now.date);
-  const redraw = () => drawIdeas(child, library);
+  const redraw = useCallback(() => drawIdeas(child, library), [child, library]);
 
   const scroller = useRef<ScrollView>(null);
   function refresh() {

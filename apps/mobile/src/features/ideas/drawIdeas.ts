@@ -66,7 +66,7 @@ function pick(child: Child, library: Library, keepIds?: string[]) {
     narrow: useDrawState.getState().narrow,
     keepIds,
   });
-  useDrawState.setState({ loosen });
+  if (loosen.join() !== useDrawState.getState().loosen.join()) useDrawState.setState({ loosen });
   return { ...picked, childId: child.id, localTime, weather };
 }
 
