@@ -122,11 +122,11 @@
   keywords: [feet, nudging, standing]
   materials: [A light plastic football]
   steps:
-    - Kneel behind your standing baby and hold them round the ribs, feet flat on the floor.
-    - Rest the ball against their bare toes so that they look down.
+    - Kneel facing a corner of the room, so that the ball cannot roll far. Stand your baby in front of you, with one arm firmly round their chest.
+    - With your free hand, rest the ball against their bare toes so that they look down.
     - Let them shift about until a foot comes up and bumps it.
     - Give a small football cheer, and watch where it goes.
-    - Bring it back to the other foot. Sit down for a rest when their knees sag.
+    - Sit them down while you get the ball, then try the other foot. Stop when their knees sag.
   say: Your foot did that! Boof!
   easier: Sit them on your thigh with their legs dangling against the ball.
   harder: Leave the ball one step ahead, so that they must step up to it while you steady them.
