@@ -85,9 +85,9 @@
   seasons: []
   interestTags: [dinosaurs, building]
   keywords: [volcano, lava, mud]
-  materials: [A small plastic cup, Damp soil, Two big spoonfuls of bicarbonate of soda, A squirt of washing-up liquid, Half a cup of vinegar in a jug, Toy dinosaurs or stones to stand for them]
+  materials: [A small plastic cup, Half a bucket of damp soil, An old tray if you have no garden, Two big spoonfuls of bicarbonate of soda, A squirt of washing-up liquid, Half a cup of vinegar in a jug, Toy dinosaurs or stones to stand for them]
   steps:
-    - Stand the cup on bare ground and let your child pack soil round it, up to the rim.
+    - Stand the cup on bare ground, or on an old tray if you have no garden. Let your child pack soil round it, up to the rim.
     - They drag a finger down the side to make a valley for the lava.
     - Ask where it will flow, and have them stand the dinosaurs where they think is out of its way.
     - Put the bicarbonate and washing-up liquid in the cup. They pour in the vinegar at arm's length.
@@ -123,7 +123,7 @@
   keywords: [skeleton, bones, sticks]
   materials: [Fallen sticks of many lengths, A large leaf]
   steps:
-    - Let your child feel the knobbly line down your back, then lay a long stick as the backbone.
+    - Let your child feel the knobbly line down your back. Say that dinosaurs had one too, and lay a long stick as the backbone of a diplodocus.
     - Have them find their own ribs, and search for short sticks to match.
     - Do the same for the legs, which need the thickest bones.
     - They decide how long the neck and tail should be, and place the leaf as a skull.
@@ -194,7 +194,8 @@
   keywords: [ankylosaurus, tail, aiming]
   materials: [An adult's long sock, A small rolled pair of socks, Four empty plastic bottles or kitchen-roll tubes]
   steps:
-    - Push the rolled socks into the toe of the long one, and tuck its top into the back of your child's waistband.
+    - Tell your child that the dinosaur ankylosaurus had a heavy club on the end of its tail.
+    - Push the rolled socks into the toe of the long one, and tuck its top into the back of their waistband.
     - Let them wiggle and look over a shoulder to see what it does.
     - Stand the bottles on the floor as hungry hunters. Show your child how bending their knees brings the club down level.
     - They back up and swing, with hands kept on their knees.

@@ -92,7 +92,7 @@
     - Gather some leaves and grass, and let your child arrange them in one tub.
     - Pour on a finger's depth of water, and notice how the picture drifts about.
     - Leave it out on a frosty night, or use the freezer.
-    - Next day, tip out the disc and try to move the leaves now.
+    - Next day, run the tap over the bottom of the tub to loosen the ice. Tip it out, and try to move the leaves now.
     - Prop it on the ground in the light, and visit it until the leaves are free again.
   say: Yesterday they could swim. Why can't they move today?
   easier: Drop in one big leaf and enjoy looking through the result.
@@ -338,7 +338,7 @@
   seasons: []
   interestTags: [water, numbers]
   keywords: [bubbles, blowing, length]
-  materials: [A small plastic bottle, Scissors for the adult, A sock, A dish of water with a squirt of washing-up liquid]
+  materials: [A small plastic bottle, Scissors for the adult, A sock, A dish holding half a cup of water and two spoonfuls of washing-up liquid]
   steps:
     - Cut the bottom off the bottle, and pull the sock tightly over the cut end.
     - Before any soap goes on, practise blowing through the neck and taking it away to breathe in.
@@ -412,7 +412,7 @@
   keywords: [overarm throw, target, splash]
   materials: [Two clean sponges, A bowl of water]
   steps:
-    - Wipe a big wet ring on a shady outside wall with no windows near, level with your child's head.
+    - Find a shady brick or concrete wall that darkens when wet, away from windows and roads. Wipe a big ring on it, level with your child's head.
     - Stand them sideways on, three steps back, with their empty hand pointing at it.
     - They take a dripping sponge back behind their ear, step and throw.
     - Look at the mark together. Does the next one need to go higher or lower?
