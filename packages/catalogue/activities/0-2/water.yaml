@@ -17,7 +17,7 @@
   keywords: [bath, trickling, first baths]
   materials: [A baby bath or clean washing-up bowl, A flannel, A towel]
   steps:
-    - Set the bath on the floor of a warm room, with shallow water at body heat and the towel beside it.
+    - Set the bath on the floor of a warm room, with about 8 cm of water at body heat and the towel beside it.
     - Lower your baby in feet first, their head on your wrist and your fingers round their far arm.
     - Spread the wet flannel on their chest and keep still until they relax.
     - Scoop water with your free hand, say where it is going, and let it dribble there.

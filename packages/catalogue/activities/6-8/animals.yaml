@@ -86,7 +86,7 @@
   seasons: []
   interestTags: [animals, pretend]
   keywords: [gentle hands, stroking, soft toy]
-  materials: [A short-furred soft toy animal made for babies]
+  materials: [A short-furred soft toy animal with sewn-on features]
   steps:
     - Sit your baby between your legs on the floor. Lay the animal across their knees and stroke it from head to tail, purring.
     - Stroke their arm in just the same way, so that they know how it feels.
