@@ -25,6 +25,8 @@ export interface Database {
 export async function openDatabase(file: SqliteFile, newId: () => string): Promise<Database> {
   // The larger cache keeps a search of years of memories in memory.
   await file.execute('PRAGMA cache_size = -32000');
+  // Each read or write of the file is dear in a browser. Only a new file takes the larger pages.
+  await file.execute('PRAGMA page_size = 16384; PRAGMA temp_store = MEMORY');
   await migrate(file);
   const sql = drizzle(async (statement, values, method) => {
     const rows = await file.query(statement, values);
