@@ -132,6 +132,16 @@ test('a failed deletion is tried again unasked, since no screen shows it', async
   expect(await second.texts()).toEqual([]);
 });
 
+test('a failed restore does not undo the deletion that overtook it', async () => {
+  const { server, first, childId } = await openPair();
+  const id = await write(first, childId, 'Waved');
+  for (const change of [deleteRecord, restoreRecord, deleteRecord])
+    await change(first.database, 'memories', id);
+  server.failNext(500, { times: 6, match: /restore/ });
+  await syncPatiently(first);
+  expect([await first.texts(), await first.unsent()]).toEqual([[], []]);
+});
+
 test('a restore that comes after its child’s purge is given up', async () => {
   const { server, first, second, childId } = await openPair();
   await deleteRecord(second.database, 'children', childId);
