@@ -159,7 +159,7 @@
   materials: [A deep plastic tub, Two sheets of kitchen roll, A little water, A soft paintbrush, A piece of card]
   steps:
     - In the shade, line one half of the tub with damp paper and the other half with dry. Leave a thin gap, so that the wet cannot spread.
-    - Look under a pot or log, and help your child brush five woodlice on to the card and into the middle.
+    - Look under a flowerpot, or a small log in the park. Help your child brush five woodlice on to the card and into the middle.
     - Ask which side they will choose, thinking about where you found them.
     - Wait three minutes, then count how many are on each.
     - Carry them back to the very same spot.

@@ -17,7 +17,7 @@
   keywords: [rain, measuring, chart]
   materials: [Two straight-sided plastic tubs, Seven strips of paper, A pencil]
   steps:
-    - When showers are on the way, ask your child where a tub would catch the most, and wedge it there.
+    - When showers are on the way, ask your child where a tub would catch the most, and wedge it there. A doorstep, shared yard or balcony floor will do, if it is open to the sky.
     - Next day they dip a strip straight down to the bottom and lift it out. Even a wet day may leave less than a finger's width.
     - Mark where the wet ends before it creeps any higher, and have them shade that part once it is dry.
     - Empty the tub and do the same daily, keeping a blank strip for a dry day.
@@ -53,7 +53,7 @@
   keywords: [shadows, sun, time]
   materials: [Chunky chalk, A stone]
   steps:
-    - After breakfast, chalk round your child's shoes on sunny paving away from traffic, and then round their shadow.
+    - Find paving near home that stays sunny all day, away from traffic. After breakfast, chalk round your child's shoes and then their shadow.
     - Come back at lunchtime and ask them to fit their shadow in its outline. Let them try everything.
     - Draw the new one, and pace along both to compare.
     - They put the stone where they think their shadow's head will be at teatime.
@@ -267,8 +267,8 @@
   keywords: [snow, melting, estimating]
   materials: [Two clear plastic cups, Clean fresh snow, A felt pen]
   steps:
-    - Your child fills one cup to the brim with loose snow, and rams the other as full as it will go.
-    - Each of you draws a line on both cups where you expect the water to come to.
+    - Pop outside together, with gloves on. Your child fills one cup to the brim with loose snow, and rams the other as full as it will go.
+    - Indoors, each of you draws a line on both cups where you expect the water to come to.
     - Stand them in a warm room, and come back when all the snow has gone.
     - Compare the levels with your lines, and with each other.
     - Ask what was taking up the rest of the room. Look for specks in the water, too.
