@@ -124,7 +124,7 @@
   steps:
     - Stick the strips on the floor, a small step apart. Real dancers skip between moving bamboo poles, like a long-legged bird.
     - Kneel at one end and make the sound of the poles, with two pats on the floor and one clap.
-    - Your child stands side on. They step between the lines for the two pats, and must be out for the clap.
+    - Your child stands side on. Slowly at first, they step between the lines with one foot for each pat, and out on the far side for the clap.
     - They cross back the same way, so that it goes in, in, out.
     - When it flows, speed up a little, then let them beat time for you.
   say: In, in, out! In, in, out! Don't get your ankles nipped.

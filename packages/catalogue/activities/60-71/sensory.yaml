@@ -120,9 +120,9 @@
   seasons: []
   interestTags: [sensory, pretend]
   keywords: [dough, fixing, a little at a time]
-  materials: [Plain flour, A cup of water, Two bowls, A teaspoon, Vegetable oil]
+  materials: [Two mugs of plain flour, A cup of water, Two bowls, A teaspoon, Vegetable oil]
   steps:
-    - Mix a gluey flour paste in one bowl, and a dry, lumpy mess in the other.
+    - Put half a mug of flour in each bowl. Stir about fifteen teaspoons of water into one to make it gluey, and four into the other to leave it crumbly.
     - Present the patients, and ask your child to examine them and say what is wrong.
     - Agree what healthy means, such as rolling into a ball and leaving hands clean.
     - Let them give doses of flour or water, kneading after each.
