@@ -147,6 +147,9 @@ test('a six-year-old is flagged, edited, deleted and restored, and a changed for
     await tap(page, 'Keep editing');
     await expect(page).toHaveURL(/\/child\//);
   }
+  const closing = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await closing).dismiss();
   await expect(field(page, 'Name')).toHaveValue('Amelia');
   await page.evaluate(() => history.back());
   await tap(page, 'Discard changes');
@@ -155,13 +158,23 @@ test('a six-year-old is flagged, edited, deleted and restored, and a changed for
   await fill(page, 'Name', 'Amelia');
   await tap(page, 'Save for Amelia');
 
-  await tap(page, /^Edit Amelia/);
-  await tap(page, 'Delete Amelia');
-  await expect(text(page, 'This also deletes 2 memories')).toBeVisible();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete Amelia' }).click();
-  await expect(page.getByRole('button', { name: 'For Leo today' })).toBeVisible();
-  await expect(text(page, 'Lost a tooth')).toBeHidden();
-  await tap(page, 'Undo');
-  await expect(page.getByRole('button', { name: 'For Amelia today' })).toBeVisible();
-  await expect(text(page, 'Lost a tooth')).toBeVisible();
+  async function restoreFromSettings() {
+    await openTab(page, 'Settings');
+    await tap(page, /^Recently deleted/);
+    await tap(page, 'Restore Amelia');
+    await expect(page.getByRole('button', { name: 'Restore Amelia' })).toBeHidden();
+    await page.goBack();
+    await openTab(page, 'Today');
+  }
+  for (const restore of [() => tap(page, 'Undo'), restoreFromSettings]) {
+    await tap(page, /^Edit Amelia/);
+    await tap(page, 'Delete Amelia');
+    await expect(text(page, 'This also deletes 2 memories')).toBeVisible();
+    await page.getByRole('dialog').getByRole('button', { name: 'Delete Amelia' }).click();
+    await expect(page.getByRole('button', { name: 'For Leo today' })).toBeVisible();
+    await expect(text(page, 'Lost a tooth')).toBeHidden();
+    await restore();
+    await expect(page.getByRole('button', { name: 'For Amelia today' })).toBeVisible();
+    await expect(text(page, 'Lost a tooth')).toBeVisible();
+  }
 });

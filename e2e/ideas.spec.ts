@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { daysAfter, seasonOn } from '../packages/shared/src';
+import { daysAfter, isOfferedAt, seasonOn } from '../packages/shared/src';
 import { activities, cardTitles, shownIdeas, signIn, startWithAva, tap, test } from './carer';
 import { chip, monthsAgo, setClock, startWithFamily, text, TODAY } from './family';
 
@@ -129,7 +129,9 @@ test('too few ideas name the choice to loosen, and location sets the seasons', a
 }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: -33.9, longitude: 151.2 });
-  const hiddenIds = activities.filter(({ minutes }) => minutes <= 5).map(({ id }) => id);
+  const quick = activities.filter(({ minutes }) => minutes <= 5);
+  const wanted = quick.find((idea) => isOfferedAt(idea, 40));
+  const hiddenIds = [...quick.filter((idea) => idea !== wanted), wanted].map(({ id }) => id);
   await startWithFamily(page, server, [{ name: 'Ava', birthDate: monthsAgo(40), hiddenIds }]);
   await tap(page, 'For Ava today');
   await tap(page, 'Use my location');
@@ -138,7 +140,18 @@ test('too few ideas name the choice to loosen, and location sets the seasons', a
   await chip(page, '5 minutes').click();
   await expect(text(page, 'Loosen “5 minutes” or “Hidden ideas” to see more')).toBeVisible();
   await expect(cardTitles(page)).toHaveCount(0);
+  await tap(page, 'Loosen “Hidden ideas”');
+  await tap(page, `Bring back ${wanted.title}`);
+  await expect(text(page, wanted.title)).toBeHidden();
+  await tap(page, 'Back');
+  await expect(cardTitles(page)).toHaveText([wanted.title]);
   await tap(page, 'Loosen “5 minutes”');
   await expect(cardTitles(page)).toHaveCount(5);
   await expect(text(page, 'Fewer than three')).toBeHidden();
+
+  await setClock(page, 18);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(text(page, 'These were for this morning')).toBeVisible();
+  await tap(page, 'Refresh');
+  await expect(text(page, 'These were for')).toBeHidden();
 });

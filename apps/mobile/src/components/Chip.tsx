@@ -17,6 +17,8 @@ interface ChipProps {
   picture?: string;
   icon?: IconName;
   selected?: boolean;
+  /** Sets the picture above the label, and shares a row evenly with its neighbours. */
+  tile?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
   'aria-label'?: string;
   'aria-expanded'?: boolean;
@@ -28,6 +30,7 @@ export function Chip({
   picture,
   icon,
   selected = false,
+  tile,
   role = 'button',
   ...props
 }: ChipProps) {
@@ -41,7 +44,7 @@ export function Chip({
         tick();
         void attempt(onPress);
       }}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, tile && styles.tile, selected && styles.selected]}
       {...props}
     >
       {picture && <Picture name={picture} size={22} />}
@@ -147,6 +150,13 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1.5,
     borderColor: palette.line,
     backgroundColor: palette.card,
+  },
+  tile: {
+    flexGrow: 1,
+    minWidth: '21%',
+    flexDirection: 'column',
+    gap: 0,
+    borderRadius: radius.tile,
   },
   selected: { backgroundColor: palette.ink, borderColor: palette.ink },
   // The vertical room keeps the cards' shadows from being clipped.

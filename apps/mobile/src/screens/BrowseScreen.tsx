@@ -75,7 +75,7 @@ function Browse({ library }: { library: Library }) {
     >
       <SearchField
         label="Search activities"
-        placeholder="Search: socks, bath, rhyme…"
+        placeholder="Socks, bath, rhyme…"
         onSearch={setQuery}
       />
       <FilterBar filters={filters} onChange={setFilters} childName={child?.name} />

@@ -10,7 +10,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip, Shelf, type Option } from '@/components/Chip';
+import { Chip, type Option } from '@/components/Chip';
 import { Select } from '@/components/Select';
 import { Inline } from '@/components/Stack';
 import { useLargeText } from '@/components/useLargeText';
@@ -66,7 +66,7 @@ export const FilterBar = memo(function FilterBar({ filters, onChange, childName 
 
   return (
     <>
-      <Shelf>
+      <Inline wrap gap="sm">
         <Chip
           icon="filter"
           label="Filters"
@@ -88,7 +88,7 @@ export const FilterBar = memo(function FilterBar({ filters, onChange, childName 
           selected={filters.mine}
           onPress={() => onChange({ ...filters, mine: !filters.mine })}
         />
-      </Shelf>
+      </Inline>
       {!open && inUse.length > 0 && (
         <Inline wrap gap="sm">
           {inUse.map(({ key, options }) => {

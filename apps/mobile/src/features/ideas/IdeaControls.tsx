@@ -10,11 +10,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Button } from '@/components/Button';
-import { Chip, Shelf, toggled } from '@/components/Chip';
+import { Chip, toggled } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useLargeText } from '@/components/useLargeText';
 import { WEATHER_PICTURES } from '../activities/labels';
 import type { Child } from '../children/useChildren';
 import { answerWeather } from './conditions';
@@ -47,21 +46,20 @@ export const IdeaControls = memo(function IdeaControls({
       <Text variant="small" colour="muted">
         {weather ? 'The weather just now' : 'Tap the weather to add outdoor ideas'}
       </Text>
-      <Shelf>
-        <Inline wrap={useLargeText()} gap="sm" role="radiogroup" aria-label="Weather outside">
-          {WEATHER_KINDS.map((kind) => (
-            <Chip
-              key={kind}
-              role="radio"
-              label={capitalise(kind)}
-              picture={WEATHER_PICTURES[kind]}
-              selected={kind === weather}
-              onPress={() => answerWeather(kind === weather ? null : kind)}
-            />
-          ))}
-        </Inline>
-      </Shelf>
-      <Shelf>
+      <Inline wrap gap="sm" role="radiogroup" aria-label="Weather outside">
+        {WEATHER_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            role="radio"
+            tile
+            label={capitalise(kind)}
+            picture={WEATHER_PICTURES[kind]}
+            selected={kind === weather}
+            onPress={() => answerWeather(kind === weather ? null : kind)}
+          />
+        ))}
+      </Inline>
+      <Inline wrap gap="sm">
         {NARROWINGS.map((narrowing) => (
           <Chip
             key={narrowing}
@@ -71,7 +69,7 @@ export const IdeaControls = memo(function IdeaControls({
             onPress={() => toggleNarrowing(narrowing, redraw)}
           />
         ))}
-      </Shelf>
+      </Inline>
     </Stack>
   );
 });

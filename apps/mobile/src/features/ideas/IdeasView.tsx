@@ -48,7 +48,9 @@ export function IdeasView({ child, library }: { child: Child; library: Library }
   const ensure = useEffectEvent(() => void attempt(() => ensureIdeas(child, library)));
   useLayoutEffect(() => ensure(), [weather, latitude]);
   // The carer may be back from loosening a choice that had left the set short.
-  const refill = useEffectEvent(() => useDrawState.getState().loosen.length > 0 && ensure());
+  const refill = useEffectEvent(() => {
+    if (useDrawState.getState().loosen.length > 0) void attempt(() => drawIdeas(child, library));
+  });
   useEffect(() => navigation.addListener('focus', () => refill()), [navigation]);
   useEffect(() => () => useDrawState.setState(NO_NARROWING), []);
 

@@ -39,5 +39,9 @@ export function useWeather(): WeatherKind | null {
         .then((reading) => useReading.setState({ reading }), console.warn),
     [],
   );
-  return weatherAt(useLocalTime(), answer.useValue(), useReading().reading);
+  return weatherAt(
+    useLocalTime(),
+    answer.useValue(),
+    useReading((state) => state.reading),
+  );
 }

@@ -26,7 +26,7 @@ export function useLocationAccess(): LocationAccess | null {
     const foreground = AppState.addEventListener('change', refresh);
     return () => foreground.remove();
   }, []);
-  return useKnown().access;
+  return useKnown((state) => state.access);
 }
 
 export async function setSeasonsFromLocation(): Promise<void> {
