@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { expectAccessible } from './access';
+import { expectAccessible, seriousAxeFindings } from './access';
 import { activities, cardTitles, fill, tap, test } from './carer';
 import { chip, monthsAgo, openTab, startWithFamily, text } from './family';
 import { doubleText, layoutFaults } from './layout-faults';
@@ -16,13 +16,14 @@ const FAMILY = [
   { name: 'Leo', birthDate: monthsAgo(7), avatar: 'lion' },
 ];
 
-test('the layout check finds each kind of fault', async ({ page }) => {
-  await page.setContent(`<body style="font: 16px/20px sans-serif">
+test('the checks find each kind of fault', async ({ page }) => {
+  await page.setContent(`<body style="font: 16px/20px sans-serif"><button></button>
     <p dir="auto" style="width: 120px; overflow: hidden; white-space: nowrap">Fits at first</p>
     <p dir="auto" style="width: 80px; overflow-wrap: break-word">Squeezed</p>
     <p dir="auto" style="height: 20px; width: 120px; margin: 0">Up on top</p><p style="height: 20px; margin: 0"></p>
     <p dir="auto" style="margin: 0">Lower</p>
     <p dir="auto" style="white-space: nowrap">A line that never wraps, at any size</p>`);
+  expect((await seriousAxeFindings(page)).join()).toContain('button-name');
   expect(await page.evaluate(layoutFaults)).toEqual([]);
   await page.evaluateHandle(doubleText);
   const faults = (await page.evaluate(layoutFaults)).join();

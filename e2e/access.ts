@@ -15,7 +15,7 @@ const settle = (page: Page) =>
     await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
   });
 
-async function seriousAxeFindings(page: Page): Promise<string[]> {
+export async function seriousAxeFindings(page: Page): Promise<string[]> {
   // The legacy mode runs in this page alone, where the default opens a second one for each run.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -1,15 +1,16 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { RowCard } from '@/components/Card';
-import { Row } from '@/components/Row';
+import { Card } from '@/components/Card';
 import { ListScreen } from '@/components/Screen';
 import { Empty } from '@/components/States';
-import { lookOf } from '@/features/activities/labels';
+import { ActivityRow } from '@/features/activities/ActivityLink';
 import { lookUp, type Library } from '@/features/activities/useLibrary';
 import { WithLibrary } from '@/features/activities/WithLibrary';
 import { ChildChips } from '@/features/children/ChildChips';
 import type { Child } from '@/features/children/useChildren';
 import { WithChild } from '@/features/children/WithChild';
 import { unhideIdea } from '@/features/ideas/drawIdeas';
+import { space } from '@/theme/tokens';
 
 function HiddenIdeas({ child, library }: { child: Child; library: Library }) {
   return (
@@ -26,22 +27,16 @@ function HiddenIdeas({ child, library }: { child: Child; library: Library }) {
           />
         ),
         renderItem: ({ item }) => (
-          <RowCard>
-            <Row
-              picture={lookOf(item).name}
-              tone={lookOf(item).tone}
-              title={item.title}
-              trailing={
-                <Button
-                  compact
-                  kind="secondary"
-                  label="Bring back"
-                  aria-label={`Bring back ${item.title}`}
-                  onPress={() => unhideIdea(child.id, item.id)}
-                />
-              }
+          <Card style={styles.card}>
+            <ActivityRow activity={item} />
+            <Button
+              compact
+              kind="secondary"
+              label="Bring back"
+              aria-label={`Bring back ${item.title}`}
+              onPress={() => unhideIdea(child.id, item.id)}
             />
-          </RowCard>
+          </Card>
         ),
       }}
     >
@@ -59,3 +54,5 @@ export function HiddenIdeasScreen() {
     </WithChild>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: space.xs, gap: 0 } });

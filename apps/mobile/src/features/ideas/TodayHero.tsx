@@ -68,12 +68,12 @@ export function TodayHero({ child }: { child: Child }) {
         aria-label={`Edit ${child.name}: ${age}. ${loves}`}
         onPress={() => navigation.navigate('EditChild', { id: child.id })}
       >
-        <View style={styles.edit}>
-          <Icon name="edit" colour="muted" size={18} />
-        </View>
         <Inline gap="lg" wrap>
           <View style={styles.avatar}>
             <Picture name={AVATAR_PICTURES[child.avatar]} size={60} />
+            <View style={styles.edit}>
+              <Icon name="edit" colour="onSolid" size={14} />
+            </View>
             <View style={styles.season}>
               <Picture name={SEASON_PICTURES[season]} size={30} />
             </View>
@@ -121,6 +121,13 @@ const useStyles = themedStyles((palette) => ({
   season: { position: 'absolute', right: -6, top: -4 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   ownLine: { flexBasis: '100%' },
-  edit: { position: 'absolute', top: -space.xs, right: -space.xs },
+  edit: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    padding: 6,
+    borderRadius: radius.pill,
+    backgroundColor: palette.sky,
+  },
   button: { minHeight: 64, marginTop: space.sm, borderRadius: 32, boxShadow: shadow.raised },
 }));
