@@ -79,7 +79,10 @@ export function createFakeApi({ now = () => new Date() }: { now?: () => Date } =
       if (!user) throw new Error(`${email} has not signed in`);
       Object.assign(user, { entitlement: 'active', entitlementUntil: until });
     },
-    backup: (): State => copyOf(state),
+    backup: (): State => ({
+      ...copyOf(state),
+      restoredTo: state.restoredTo ?? now().toISOString(),
+    }),
     /** Goes back to a backup, ending every sign-in and link as a real restore does. */
     restoreBackup(backup: State) {
       state = { ...copyOf(backup), epoch: emptyState().epoch, sessions: new Map() };

@@ -84,7 +84,7 @@ export function listChanges({ state, user }: SignedInCall, cursor: string | null
   const rows = [...state.records.values()]
     .filter((record) => record.userId === user.id && record.sequence > from.after)
     .sort((a, b) => a.sequence - b.sequence);
-  return changesPage(rows, from);
+  return changesPage(rows, from, state.restoredTo);
 }
 
 export function listRecaps({ state, user, now }: SignedInCall, childId: string): StoredRecap[] {

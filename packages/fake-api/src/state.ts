@@ -4,6 +4,7 @@ import type { StoredRecord } from '@planner/shared/backend';
 
 export interface State {
   epoch: string;
+  restoredTo: string | null;
   sequence: number;
   /** By email. */
   codes: Map<string, string>;
@@ -19,6 +20,7 @@ export interface State {
 
 export const emptyState = (): State => ({
   epoch: randomUUID(),
+  restoredTo: null,
   sequence: 0,
   codes: new Map(),
   sessions: new Map(),

@@ -62,6 +62,8 @@ export interface ChangesPage {
   hasMore: boolean;
   /** The cursor was from before a restored backup, so this page starts again from nothing. */
   reset: boolean;
+  /** If the account came from a backup, when that was made. The server lost what was written later. */
+  restoredTo?: string;
 }
 
 export interface User {

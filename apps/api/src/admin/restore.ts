@@ -50,6 +50,7 @@ export async function restore(storage: Storage, folder: string): Promise<Report>
         throw new OperatorError(`${paths.table(table)} is incomplete, so nothing was restored.`);
       }
     }
+    await tx.update(users).set({ restoredTo: sql`least(${users.restoredTo}, ${manifest.madeAt})` });
     await tx.update(shareLinks).set({ revoked: true });
     await claimSecret(tx, settings.secret ?? secret, { replace: true });
   });

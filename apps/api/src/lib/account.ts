@@ -15,7 +15,7 @@ export async function readUser({ db, userId }: Account): Promise<User> {
     .innerJoin(authUsers, eq(authUsers.id, users.authId))
     .where(eq(users.id, userId));
   if (!row) throw signedOut();
-  const { epoch, version, recapsAsOf, ...user } = row.user;
+  const { epoch, restoredTo, version, recapsAsOf, ...user } = row.user;
   const stored = { status: user.entitlement, until: user.entitlementUntil };
   return { ...user, email: row.email, entitlement: entitlementAt(stored, new Date()).status };
 }

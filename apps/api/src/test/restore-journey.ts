@@ -45,6 +45,9 @@ export async function checkRestored(
 
   const page = await phone.changesPage(original.cursor);
   expect([page.reset, page.changes.length]).toEqual([true, original.records.size]);
+  const backedUp = [...original.records.values()].map(({ updatedAt }) => updatedAt);
+  expect(backedUp.filter((updatedAt) => updatedAt > page.restoredTo)).toEqual([]);
+  expect(original.later.updatedAt > page.restoredTo).toBe(true);
   const refill = () =>
     phone.put('memories', original.later.id, { ...original.later, baseRevision: 1 });
   expect((await refill()).body.missing).toEqual([await phone.upload(original.voice)]);

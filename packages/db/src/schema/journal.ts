@@ -36,6 +36,8 @@ export const users = pgTable('users', {
   entitlementUntil: instant('entitlement_until'),
   /** Part of every cursor. A restored backup gets a new one, which is how phones notice. */
   epoch: uuid('epoch').notNull().defaultRandom(),
+  /** When the backup that this account was restored from was made; of several, the earliest. */
+  restoredTo: instant('restored_to'),
   /** Raised by every change to the account's data. Raising it is what locks the account. */
   version: bigint('version', { mode: 'number' }).notNull().default(0),
   /** The month and the last change that the stored recaps reflect. */

@@ -22,12 +22,17 @@ export function readCursor(cursor: string | null, epoch: string): Position {
 export type ChangedRow = RecordMeta & Pick<StoredRecord, 'kind' | 'fields'> & { sequence: number };
 
 /** `rows` are in sequence order, and run past the page when there are more. */
-export function changesPage(rows: readonly ChangedRow[], from: Position): ChangesPage {
+export function changesPage(
+  rows: readonly ChangedRow[],
+  from: Position,
+  restoredTo: string | null,
+): ChangesPage {
   const page = rows.slice(0, CHANGES_PER_PAGE);
   return {
     changes: page.map((row) => ({ kind: row.kind, record: toServerRecord(row) })),
     cursor: `${from.epoch}.${page.at(-1)?.sequence ?? from.after}`,
     hasMore: rows.length > page.length,
     reset: from.reset,
+    ...(restoredTo && { restoredTo }),
   };
 }

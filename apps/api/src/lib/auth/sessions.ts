@@ -14,6 +14,7 @@ export interface Caller {
   db: Db;
   userId: string;
   epoch: string;
+  restoredTo: string | null;
   sessionId: string;
 }
 
@@ -24,6 +25,7 @@ const findSession = prepared((db) =>
       expiresAt: authSessions.expiresAt,
       userId: users.id,
       epoch: users.epoch,
+      restoredTo: users.restoredTo,
     })
     .from(authSessions)
     .innerJoin(users, eq(users.authId, authSessions.userId))

@@ -29,10 +29,10 @@ const changedAfter = prepared((db) =>
 );
 
 export async function listChanges(
-  { db, userId, epoch }: Caller,
+  { db, userId, epoch, restoredTo }: Caller,
   cursor: string | null,
 ): Promise<ChangesPage> {
   const from = readCursor(cursor, epoch);
   const [page] = await changedAfter(db).execute({ userId, after: from.after });
-  return changesPage(page?.rows ?? [], from);
+  return changesPage(page?.rows ?? [], from, restoredTo);
 }

@@ -100,7 +100,7 @@ test('two phones on bad lines end equal to the server, with nothing lost, double
 
 test('two phones refill a server that is restored from any earlier moment', async () => {
   await fc.assert(
-    fc.asyncProperty(story, fc.nat(2), fc.nat(2), async (steps, backUpAt, stepsAfter) => {
+    fc.asyncProperty(story, fc.nat(6), fc.nat(6), async (steps, backUpAt, stepsAfter) => {
       const household = await openHousehold();
       const { server, play } = household;
       const restoreAt = Math.max(backUpAt, steps.length - stepsAfter);

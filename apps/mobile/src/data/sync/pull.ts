@@ -44,7 +44,8 @@ async function applyPage(transaction: Transaction, page: ChangesPage): Promise<v
   for (const { kind, record } of page.changes) {
     const row = known.get(record.id);
     if (record.purged) await settle(transaction, kind, record);
-    else if (row?.unconfirmed) await reconcileWithRestored(transaction, row, record);
+    else if (row?.unconfirmed)
+      await reconcileWithRestored(transaction, row, record, page.restoredTo);
     // The reply to a queued write brings its record up to date, and says whether it was applied.
     else if (hasQueuedWrites.has(record.id)) continue;
     // Deleted here before the server was known to have it: an earlier try arrived after all.

@@ -17,11 +17,12 @@ export async function reconcileWithRestored(
   transaction: Transaction,
   row: RecordRow,
   record: LiveRecord<RecordKind>,
+  restoredTo = '',
 ): Promise<void> {
   const theirs = rowFromServer(row.kind, record);
   const phoneIsAhead = (row.updatedAt ?? '') > record.updatedAt;
-  // Written since the restore, yet no further on: another phone refilled it, perhaps with less.
-  const diverged = record.updatedAt !== row.updatedAt && record.revision <= (row.revision ?? 0);
+  // The backup lacked this phone's version, so another phone's later write may not build on it.
+  const diverged = record.updatedAt !== row.updatedAt && (row.updatedAt ?? '') > restoredTo;
 
   if (phoneIsAhead) await resend(transaction, row, theirs, theirs.fields);
   else if (diverged && !theirs.deletedAt) await resend(transaction, row, theirs, null);

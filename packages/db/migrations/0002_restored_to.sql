@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "restored_to" timestamp (3) with time zone;
