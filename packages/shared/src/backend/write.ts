@@ -15,7 +15,10 @@ export const withWriteId = (current: StoredRecord | null | undefined, writeId?: 
   (current?.writeIds ?? []).concat(writeId ?? []).slice(-REMEMBERED_WRITES);
 
 /** A delete or a restore. Without its id, a repeat could undo what another phone did meanwhile. */
-export function parseLifecycleWrite(address: RecordAddress, query: URLSearchParams) {
+export function parseLifecycleWrite(
+  address: RecordAddress,
+  query: { get(name: string): string | null },
+) {
   const { writeId } = parseInput(writeEnvelopeSchema, {
     writeId: query.get('writeId') ?? undefined,
   });
