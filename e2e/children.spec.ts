@@ -104,6 +104,8 @@ test.describe('on an American phone', () => {
     await expect(text(page, 'Still the right ideas?')).toBeHidden();
     await setClock(page, 10, monthsAfter(TODAY, 1));
     await page.reload();
+    // The reload may have come before the last switch of child was stored.
+    await chip(page, 'Ava').click();
     await tap(page, 'Keep as it is');
     await expect(text(page, 'Still the right ideas?')).toBeHidden();
     await setClock(page, 10, monthsAfter(TODAY, 2));
