@@ -41,7 +41,7 @@
     - Say "one arm, two arms" as you ease on the sleeves.
     - Keep a slow, even beat when you rock or walk with them.
     - Do the parts of a wash in the same order each time, so that it becomes a pattern they know.
-  activityIds: [toe-register, winding-beat, bold-black-stripes]
+  activityIds: [toe-register, bold-black-stripes]
 
 - band: 0-2
   area: world

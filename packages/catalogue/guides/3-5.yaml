@@ -41,7 +41,7 @@
     - Count "one, two, three" before you lift them, at the same speed each time.
     - Offer a round baby toy and then a flat one, so that their fingers must change shape.
     - Say "up" as you stand with them and "down" as you sit.
-  activityIds: [one-two-three-kiss, tall-taller-tallest, toe-register]
+  activityIds: [one-two-three-kiss, baby-takes-the-lift, toe-register]
 
 - band: 3-5
   area: world
@@ -59,4 +59,4 @@
     - Sing one line of a song, and leave a gap in case they want the next.
     - Show them each bright thing as you fold the washing, and linger on the ones that they stare at.
     - Pat the beat of a song softly on their legs or tummy.
-  activityIds: [sing-my-note, pat-a-cake-feet, bashful-sock]
+  activityIds: [sing-my-note, pat-a-cake-feet, tabletop-drummer]

@@ -41,7 +41,7 @@
     - Hand over one baby spoon and then another, saying "one" and "two".
     - Use "more" and "all gone" at feeds, just as each one happens.
     - Put a large plastic bowl and a beaker side by side, and let them work out how to hold each.
-  activityIds: [two-cups-come-apart, big-lid-little-lid, two-taps-three-taps]
+  activityIds: [one-too-many, big-lid-little-lid, two-taps-three-taps]
 
 - band: 6-8
   area: world
