@@ -50,8 +50,11 @@ export function termKey(text: string): string {
   return foldedWords(text).map(singularKey).join('');
 }
 
+// `toLocaleString` would build a formatter on every call.
+const counts = new Intl.NumberFormat('en-GB');
+
 export function plural(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
+  return `${counts.format(count)} ${count === 1 ? one : many}`;
 }
 
 export function capitalise(text: string): string {

@@ -20,11 +20,14 @@ import { NewRecap } from '@/features/recaps/NewRecap';
 import { ReminderRow } from '@/features/reminders/ReminderRow';
 import { ShareLinksRow } from '@/features/sharing/ShareLinksRow';
 
+// Indexing at once would take a turn between each step of the Dashboard's own queries.
+const SETTLED_MS = 1000;
+
 export function DashboardScreen() {
   const navigation = useNavigation();
   const library = useLibrary();
   const today = useToday();
-  usePreparedSearch(library);
+  usePreparedSearch(library, SETTLED_MS);
 
   useEffect(() => {
     if (useMirror.getState().children.length === 0 && navigation.isFocused())

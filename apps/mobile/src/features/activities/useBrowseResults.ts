@@ -10,10 +10,13 @@ import type { Library } from './library';
 import { prepareSearch } from './search';
 
 /** Indexes the library in the background, so that the first search waits for nothing. */
-export function usePreparedSearch(library: Library | null): void {
+export function usePreparedSearch(library: Library | null, afterMs = 0): void {
   useEffect(() => {
-    if (library) [library.catalogue.activities, library.own].forEach(prepareSearch);
-  }, [library]);
+    if (!library) return;
+    const prepare = () => [library.catalogue.activities, library.own].forEach(prepareSearch);
+    const timer = setTimeout(prepare, afterMs);
+    return () => clearTimeout(timer);
+  }, [library, afterMs]);
 }
 
 export function useBrowseResults(library: Library, query: string, filters: Filters): BrowseResults {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -18,9 +18,10 @@ import { withMonthHeadings, type MonthHeading } from './months';
 import type { ListedMemory } from './queries';
 
 const PAGE_SIZE = 30;
+const FIRST_ROWS = 4;
 
 // A photo is held only while its card is within a screen of being seen.
-const WINDOW = { initialNumToRender: 4, maxToRenderPerBatch: 4, windowSize: 3 };
+const WINDOW = { initialNumToRender: FIRST_ROWS, maxToRenderPerBatch: 4, windowSize: 3 };
 
 export function Archive({ child }: { child: Child }) {
   const navigation = useNavigation();
@@ -31,7 +32,12 @@ export function Archive({ child }: { child: Child }) {
   const childId = everyone && children.length > 1 ? null : child.id;
   const filter = useMemo(() => ({ childId, search, ...narrowing }), [childId, search, narrowing]);
   const { list, showMore } = useMemories(filter, PAGE_SIZE);
-  const rows = useMemo(() => withMonthHeadings(list?.memories ?? []), [list]);
+  // New results are drawn a screenful first, and the rest once that has been painted.
+  const isNew = useDeferredValue(list?.filter) !== list?.filter;
+  const rows = useMemo(
+    () => withMonthHeadings(list?.memories ?? []).slice(0, isNew ? FIRST_ROWS : undefined),
+    [list, isNew],
+  );
 
   const renderItem = useCallback(
     ({ item }: { item: MonthHeading | ListedMemory }) => {
@@ -91,7 +97,7 @@ export function Archive({ child }: { child: Child }) {
         testID: 'archive',
         data: rows,
         renderItem,
-        onEndReached: showMore,
+        onEndReached: isNew ? undefined : showMore,
         ListEmptyComponent: emptyState(),
         ListFooterComponent: list?.error ? <LoadFailure /> : null,
       }}

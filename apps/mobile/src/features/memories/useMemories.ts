@@ -8,11 +8,13 @@ import type { MemoryFilter } from '../archive/queries';
  * the first answer, and after that the last answer stays until the next is ready.
  */
 export function useMemories(filter: MemoryFilter, pageSize: number) {
-  const [list, setList] = useState<FeedState>();
+  const [list, setList] = useState<FeedState & { filter: MemoryFilter }>();
   const feed = useRef<ReturnType<typeof openFeed>>(null);
 
   useEffect(() => {
-    feed.current = openFeed(currentSession().database, filter, pageSize, setList);
+    feed.current = openFeed(currentSession().database, filter, pageSize, (state) =>
+      setList({ ...state, filter }),
+    );
     return feed.current.close;
   }, [filter, pageSize]);
 
