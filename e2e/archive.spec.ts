@@ -171,6 +171,7 @@ test('a pending photo exports upright offline, then fails to upload and is retri
   const topRight = embedded.extract({ left: 190, top: 10, width: 1, height: 1 });
   expect((await topRight.raw().toBuffer())[0], 'red').toBeGreaterThan(200);
   await tap(page, 'Back');
+  await expect(page.locator('iframe')).toHaveCount(0);
 
   const full = { error: { code: 'quota', message: 'Your storage is full.' } };
   await page.route('**/media', (route) => route.fulfill({ status: 413, json: full }));

@@ -1,12 +1,12 @@
+import type { PdfPages } from './pdf';
+
 export const HOW_PDF_ARRIVES = 'Your browser’s print window opens. Choose “Save as PDF” there.';
 
-let lastFrame: HTMLIFrameElement | undefined;
-
 /** expo-print would print the app itself here, so the pages go in a frame of their own. */
-export async function handOnPdf(title: string, html: string): Promise<void> {
+export async function handOnPdf({ title, html, signal }: PdfPages): Promise<void> {
+  const frame = document.createElement('iframe');
   // Some browsers return from `print` while their dialog still needs the frame.
-  lastFrame?.remove();
-  const frame = (lastFrame = document.createElement('iframe'));
+  signal.addEventListener('abort', () => frame.remove());
   frame.setAttribute('aria-hidden', 'true');
   frame.tabIndex = -1;
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';

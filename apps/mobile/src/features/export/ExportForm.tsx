@@ -57,6 +57,7 @@ export function ExportForm({
   const make = () =>
     handleSubmit(async (dates) => {
       if (!volume) return;
+      making.current?.abort();
       making.current = new AbortController();
       await makePdf({
         child,

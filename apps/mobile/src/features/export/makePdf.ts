@@ -50,5 +50,5 @@ export async function makePdf(job: PdfJob): Promise<void> {
   const dates = datesOf(volume);
   const title = `${safeName(child.name, 'memories')} ${safeName(dates.from, 'to', dates.to, part)}`;
   const subtitle = [rangeInWords(dates), part].filter(Boolean).join(' · ');
-  await handOnPdf(title, bookHtml({ title, subtitle, child, memories, photos }));
+  await handOnPdf({ title, html: bookHtml({ title, subtitle, child, memories, photos }), signal });
 }
