@@ -160,6 +160,9 @@ test('a pending photo exports upright offline, then fails to upload and is retri
   await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer });
   await fill(page, 'Caption', '<3 & more');
   await tap(page, 'Save memory');
+  // Lets the form finish closing, and the message that covers Export go.
+  await expect(page.getByText('Memory saved')).toBeVisible();
+  await expect(page.getByText('Memory saved')).toBeHidden();
   await expectCards(page, 'Pending');
 
   await tap(page, 'Export');
