@@ -41,7 +41,7 @@
     - Put a few large toys in a box and say "out" as each one goes. Show them the empty box at the end.
     - Count the stairs or steps as you carry them up.
     - Give them plastic bowls that sit inside each other to pull apart.
-  activityIds: [and-another-one, you-pat-i-count, take-the-top-one]
+  activityIds: [and-another-one, you-pat-i-count, your-heap-my-heap]
 
 - band: 9-11
   area: world
@@ -59,4 +59,4 @@
     - Do action songs slowly, and keep to one action for the whole song.
     - Turn a pan and a box upside down, and let them slap each to hear the difference.
     - Before you wipe the tray, draw one line in the mess and see if they add to it.
-  activityIds: [raspberry-dots, saucepan-and-spoon, humptys-great-fall]
+  activityIds: [raspberry-dots, saucepan-and-spoon, sofa-side-disco]
