@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
@@ -18,6 +18,8 @@ const useOpenQuestion = create<{
 
 /** Resolves with the chosen answer's value, or null if the carer backs out. */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | null> {
+  // It would cover the answers.
+  Keyboard.dismiss();
   useOpenQuestion.getState().open?.resolve(null);
   return new Promise((resolve) => useOpenQuestion.setState({ open: { ...question, resolve } }));
 }
@@ -43,11 +45,16 @@ export function DialogHost() {
   return (
     <Modal
       transparent
-      animationType="fade"
+      // While one is fading out, iOS won't present the next question or the share sheet.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={open.title}
       onRequestClose={() => answer(null)}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
         <View style={styles.dialog}>
           <Text variant="heading">{open.title}</Text>
           <Text colour="muted">{open.text}</Text>

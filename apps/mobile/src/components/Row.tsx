@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { size, space, type Tone } from '@/theme/tokens';
 import { usePalette } from '@/theme/useTheme';
 import { useSinglePress } from './Button';
@@ -81,5 +81,6 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
   // Leaves room beside it for a switch, and sends a button to the next line.
   wideWords: { flexBasis: '72%' },
-  toggle: { height: 30, width: 52 },
+  // A phone's switch has a size of its own, and would spill out of this one.
+  toggle: Platform.OS === 'web' ? { height: 30, width: 52 } : {},
 });

@@ -1,8 +1,8 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useContext, useState } from 'react';
+import { Platform, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { radius } from '@/theme/tokens';
-import { themedStyles } from '@/theme/useTheme';
+import { SchemeContext, themedStyles } from '@/theme/useTheme';
 import type { Option } from './Chip';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -25,6 +25,8 @@ export function Select<Value extends string | number>({
   const { box, focused, wrong, input } = useFieldStyles();
   const [hasFocus, setHasFocus] = useState(false);
   const styles = useStyles();
+  const isDark = useContext(SchemeContext) === 'dark';
+  const chosen = options.find((option) => option.value === value);
   const text = { ...input, ...styles.text };
   return (
     <Field {...field}>
@@ -36,13 +38,22 @@ export function Select<Value extends string | number>({
           onValueChange={(_, index) => options[index] && onChange(options[index].value)}
           placeholder={{}}
           useNativeAndroidPickerStyle={false}
+          darkTheme={isDark}
           Icon={Chevron}
           pickerProps={{
             accessibilityLabel: field.label,
             onFocus: () => setHasFocus(true),
             onBlur: () => setHasFocus(false),
           }}
-          touchableWrapperProps={{ accessibilityLabel: field.label, accessibilityRole: 'button' }}
+          // On Android the wrapper does nothing, and would hide the real picker from TalkBack.
+          fixAndroidTouchableBug
+          touchableWrapperProps={Platform.select({
+            ios: {
+              accessibilityLabel: field.label,
+              accessibilityRole: 'button',
+              accessibilityValue: { text: chosen?.label },
+            },
+          })}
           style={{
             inputIOS: text,
             inputAndroid: text,

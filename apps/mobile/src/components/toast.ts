@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 
 export interface ToastAction {
@@ -11,7 +12,11 @@ export interface Toast {
   action?: ToastAction;
 }
 
-const show = (toast: Toast, duration: number) => showMessage({ ...toast, duration });
+function show(toast: Toast, duration: number): void {
+  // A browser reads out an alert when it appears, but a phone has to be told to.
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  showMessage({ ...toast, duration });
+}
 
 export const showToast = (message: string, action?: ToastAction) =>
   show({ message, action }, action ? 7000 : 3000);
