@@ -287,7 +287,7 @@
   summary: Punch holes in dark paper, then put a light behind it and see them shine.
   minAgeMonths: 36
   maxAgeMonths: 58
-  minutes: 10
+  minutes: 7
   prepMinutes: 3
   mess: none
   energy: calm
@@ -305,7 +305,7 @@
     - Dim the room and hold the page up, with the torch behind it pointing at the ceiling.
     - Ask if any part of their sky needs more, and lay it down for another round.
   say: Pop, there's a star. Let's see your sky light up.
-  easier: Stretch the page tight between your hands, low over the towel, and let them hold the pencil in a fist.
+  easier: Put your hand round theirs on the pencil, and press the first few stars together.
   harder: Push lightly for faint stars and right through for bright ones.
   why: Your child makes something, looks at the effect and goes back to improve it, as any artist does.
   learningAreas: [arts, physical]
