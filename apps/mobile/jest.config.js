@@ -5,5 +5,10 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    // These ship as modules or with Flow types, so they go through Babel as they do in Metro.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|exifreader))',
+      '/node_modules/@react-native/babel-preset/',
+    ],
   })),
 };
