@@ -27,7 +27,7 @@ export function IdeasSettings() {
           picture="🌍"
           tone="leaf"
           title="Southern hemisphere"
-          detail={`December is ${isSouth ? 'summer' : 'winter'}`}
+          detail={isSouth ? 'On: December is summer' : 'Off: December is winter'}
           value={isSouth}
           onChange={(south) => hemisphere.set(south ? 'south' : 'north')}
         />
