@@ -89,12 +89,12 @@
   steps:
     - Strap your child into the high chair. Out of their reach, open the stalkless end of the banana and start three wide flaps. Break off the bare tip of fruit and put it aside.
     - Close your fist round the stalk end. Hold the banana upright, at the full stretch of their arm.
-    - Let them pinch a flap and pull it down as far as your fist, where it stays joined on. Say "Zzzip" as it goes.
+    - Let them pinch a flap. With your other hand round theirs, let them pull it straight down to your fist, where it stays joined on.
     - Tuck that flap under your fingers, and turn the banana for them to find the next.
     - Bin the skin in one piece. Split some of the fruit lengthways into thin fingers for them to eat.
   say: Pinch and pull. Zzzip! There's one more round the back.
   easier: Pull each flap halfway down, and do the last bit together.
-  harder: Keep the banana still, and let them reach round it for the last flap.
+  harder: Have them point to the flap that they want next, and make the zip noise as they pull.
   why: Peeling has a clear finish and a reward inside, which helps a toddler stick at something fiddly.
   learningAreas: [physical, personal]
   goals: [fine-motor, managing-self]
