@@ -555,7 +555,7 @@
     - Let them draw until their arm flops, then rest and talk about it.
     - Peel it off yourself, and see together how it looks the right way up.
   say: You're drawing on the ceiling! What's that bit going to be?
-  easier: Hold the paper against the seat of a chair, and let them draw kneeling up.
+  easier: Tape the paper low on a wall, and let them sit and reach up to it.
   harder: Try a crayon in each hand.
   why: Reaching upwards strengthens the shoulders that steady a drawing hand, and the odd place tempts children who rarely sit to draw.
   learningAreas: [arts, physical]

@@ -300,9 +300,9 @@
   materials: [A dark page from an old magazine, A blunt pencil, A folded towel, A torch with a screwed-down battery cover]
   steps:
     - Lay the page on the towel and show how the pencil pops through it.
-    - Let your child make stars wherever they like, keeping their other hand at the edge.
+    - Sit at a table and let your child make stars wherever they like, keeping their other hand at the edge.
     - Turn it over and feel the bumps.
-    - Dim the room and hold the page up, with the torch behind it pointing at the ceiling.
+    - Put the pencil down and dim the room. Shine the torch on a pale wall, and hold the page in front of the bright patch, so that the holes glow.
     - Ask if any part of their sky needs more, and lay it down for another round.
   say: Pop, there's a star. Let's see your sky light up.
   easier: Put your hand round theirs on the pencil, and press the first few stars together.
