@@ -21,7 +21,7 @@ const QUIET_TOOLS = {
   EXPO_OFFLINE: '1',
 };
 
-function fail(message) {
+export function fail(message) {
   console.error(message);
   process.exit(1);
 }
