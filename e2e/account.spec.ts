@@ -46,7 +46,7 @@ test('"We did this" saves offline, outlasts a 401 and reaches a second device', 
   await tap(page, 'We did this');
   await fill(page, 'What happened?', 'She roared <3');
   await tap(page, 'Save memory');
-  await tap(page, 'OK');
+  await expect(page.getByRole('button', { name: 'We did this' })).toBeVisible();
   await tap(page, 'Back');
   await tap(page, 'Back');
   await expect(page.getByRole('button', { name: /played this week/ }).first()).toBeVisible();

@@ -34,11 +34,20 @@ export const test = base.extend<object, { serverSettings: Env; server: Server }>
   ],
 });
 
-export const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 
 export const fill = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
+
+/** Keeps matching requests from the server until the result is called. */
+export async function holdBack(page: Page, url: string): Promise<() => void> {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.continue()));
+  return release;
+}
 
 export async function signIn(page: Page, server: Server, email = newEmail()) {
   await page.goto(server.url);

@@ -1,13 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from './access';
-import { cardTitles, fill, signIn, startWithAva, tap, test } from './carer';
+import { button, cardTitles, fill, signIn, startWithAva, tap, test } from './carer';
 import { monthsAgo, openTab, startWithFamily } from './family';
 
 /** On the screen in front: the tabs behind it are laid out too. */
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)'));
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
 async function startFirstMemory(page: Page) {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from './access';
-import { cardTitles, shownIdeas, startWithAva, tap, test } from './carer';
+import { cardTitles, fill, holdBack, shownIdeas, startWithAva, tap, test } from './carer';
 import { clientOf, syncedChildId } from './elsewhere';
 import { openTab } from './family';
 
@@ -60,7 +60,20 @@ test('check 12: an ended trial meets the Paywall, keeps the Archive, and is open
   expect((await server.admin('grant', email, '--until', '2099-06-15')).code).toBe(0);
   await tap(page, 'Restore purchases');
   expect((await shownIdeas(page)).length).toBeGreaterThanOrEqual(3);
-  await tap(page, 'OK');
   await tap(page, 'Back');
   await expect(page.getByText(/days left · until 1[56] June 2099/)).toBeVisible();
+});
+
+test('a trial that starts after Not now closes no other screen', async ({ page, server }) => {
+  await startWithAva(page, server);
+  const release = await holdBack(page, '**/api/v1/trial');
+  await tap(page, /^Free trial/);
+  await tap(page, 'Start trial');
+  await tap(page, 'Not now');
+  await openTab(page, 'Memories');
+  await tap(page, 'Export');
+  release();
+  await expect(page.getByText('14 days left').first()).toBeAttached();
+  await fill(page, 'From', '1 March 2026');
+  await expect(page.getByText('Ava has nothing to export')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { Button, IconButton } from '@/components/Button';
 import { Missing } from '@/components/Missing';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast';
+import { useClose } from '@/components/useClose';
 import { store } from '@/data/store';
 import { useChild } from '@/features/children/useChildren';
 import { editSlot } from '@/features/memories/capture/draft';
@@ -16,6 +17,7 @@ import { useMemory } from '@/features/memories/view/useMemory';
 export function MemoryScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const navigation = useNavigation();
+  const close = useClose();
   const found = useMemory(id);
   const child = useChild(found.data?.childId);
   if (!found.data) return <NoMemory {...found} />;
@@ -24,7 +26,7 @@ export function MemoryScreen({ route }: StaticScreenProps<{ id: string }>) {
 
   async function remove() {
     await store.delete('memories', id);
-    navigation.goBack();
+    close();
     showToast('Moved to Recently deleted', {
       label: 'Undo',
       run: () => store.restore('memories', id),

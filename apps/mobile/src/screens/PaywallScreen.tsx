@@ -1,9 +1,9 @@
 import { GATED_FEATURES } from '@planner/shared';
-import { useNavigation } from '@react-navigation/native';
+import { useClose } from '@/components/useClose';
 import { Paywall } from '@/features/billing/Paywall';
 
 export function PaywallScreen({ route }: { route: { params?: { feature?: string } } }) {
-  const navigation = useNavigation();
+  const close = useClose();
   const feature = GATED_FEATURES.find((known) => known === route.params?.feature);
-  return <Paywall feature={feature} onUnlocked={() => navigation.goBack()} />;
+  return <Paywall feature={feature} onUnlocked={close} />;
 }

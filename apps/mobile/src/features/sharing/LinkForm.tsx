@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { dateInWords } from '@planner/shared';
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -12,6 +11,7 @@ import { useFormText } from '@/components/FormText';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast';
+import { useClose } from '@/components/useClose';
 import { AVATAR_PICTURES } from '../children/labels';
 import { useChild, useChildren, type Child } from '../children/useChildren';
 import { copyLink } from './copyLink';
@@ -46,7 +46,7 @@ function Choice<Value extends string>(props: Parameters<typeof ChipRadios<Value>
 }
 
 export function LinkForm({ firstChild }: { firstChild: Child }) {
-  const navigation = useNavigation();
+  const close = useClose();
   const children = useChildren();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(linkFormSchema),
@@ -64,7 +64,7 @@ export function LinkForm({ firstChild }: { firstChild: Child }) {
     const id = idsByRequest.get(key) ?? randomUUID();
     idsByRequest.set(key, id);
     const link = await createLink({ id, ...request });
-    if (navigation.isFocused()) navigation.goBack();
+    close();
     showToast('Your link is ready', { label: 'Copy', run: () => copyLink(link) });
   });
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { RowCard } from '@/components/Card';
@@ -7,6 +6,7 @@ import { confirm } from '@/components/Dialog';
 import { Row, SwitchRow } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { attempt, showError, showToast } from '@/components/toast';
+import { useClose } from '@/components/useClose';
 import { childOption } from '@/features/children/labels';
 import { chosenChildId, useChild, useChildren, type Child } from '@/features/children/useChildren';
 import { CapturePanel } from './CapturePanel';
@@ -20,7 +20,7 @@ import { useRecorder } from './useRecorder';
 
 /** `activeChild` takes the memory if the draft's own child has been deleted. */
 export function MemoryForm({ start, activeChild }: { start: Draft; activeChild: Child }) {
-  const navigation = useNavigation();
+  const close = useClose();
   const [open] = useState(() => openDraft(start));
   const draft = useDraft(open);
   const recorder = useRecorder(open);
@@ -45,7 +45,7 @@ export function MemoryForm({ start, activeChild }: { start: Draft; activeChild: 
     if (saved === 0) return;
     await open.close();
     showToast(saved === 1 ? 'Memory saved' : 'Two memories saved');
-    navigation.goBack();
+    close();
     if (!draft.original) await chosenChildId.set(child.id);
   }
 
@@ -59,7 +59,7 @@ export function MemoryForm({ start, activeChild }: { start: Draft; activeChild: 
     if (!agreed) return;
     await recorder.stop();
     await open.close();
-    navigation.goBack();
+    close();
   }
 
   return (
