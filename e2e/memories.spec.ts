@@ -222,7 +222,11 @@ test('"We did this" takes one more tap, and leaves a sibling’s draft alone', a
   await openTab(page, 'Memories');
   await tap(page, 'New memory');
   await choose(page, 'Leo');
+  // The database's worker hears nothing more, as when a reload overtakes a write.
+  await page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
   await fill(page, 'What happened?', 'Half a thought');
+  await page.goto(`${server.url}/memories`);
+  await tap(page, /^Finish your draft/);
   await tap(page, 'Back');
   await expect(shown(page, 'Half a thought')).toBeVisible();
   await expect(shown(page, 'No memories yet')).toBeVisible();

@@ -21,7 +21,9 @@ export async function readAllValues(sql: Sql): Promise<Record<string, unknown>> 
   return Object.fromEntries(rows.map(({ key, value }) => [key, value]));
 }
 
+/** Undefined removes the value. */
 export async function writeValue(sql: Sql, key: string, value: unknown): Promise<void> {
+  if (value === undefined) return void (await sql.delete(settings).where(eq(settings.key, key)));
   await sql
     .insert(settings)
     .values({ key, value })

@@ -1,4 +1,4 @@
-import { writeValue } from './keyValues';
+import { keepValue } from './keptValues';
 import { useMirror } from './mirror';
 import { currentSession } from './session';
 
@@ -9,10 +9,6 @@ export function definePreference<Value>(key: string, fallback: Value) {
   return {
     useValue: () => useMirror(pick),
     get: () => pick(useMirror.getState()),
-    async set(value: Value): Promise<void> {
-      const { database } = currentSession();
-      useMirror.setState(({ values }) => ({ values: { ...values, [key]: value } }));
-      await database.write(({ sql }) => writeValue(sql, key, value));
-    },
+    set: async (value: Value) => keepValue(currentSession(), key, value),
   };
 }

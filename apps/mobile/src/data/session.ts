@@ -12,6 +12,7 @@ import { isAccountDeleted } from './apiError';
 import { openDatabase, type Database } from './database';
 import { createMediaLibrary, type MediaLibrary } from './files/library';
 import { spareDrafts, sweep } from './files/sweep';
+import { forgetUnwritten, recoverUnwritten } from './keptValues';
 import { mirrorSettled, startMirror, useMirror } from './mirror';
 import { createStoreRegister, type KeptStore, type StoreOwner } from './storeRegister';
 import { startSyncLoop, type SyncLoop } from './sync/loop';
@@ -50,6 +51,7 @@ export const publicApi = createApi({ baseURL: serverAddress });
 async function eraseStore({ storeId, accountId }: KeptStore): Promise<void> {
   await mediaFolderOf(storeId).removeAll();
   forgetHandedOn();
+  forgetUnwritten(storeId);
   await vault.remove(entitlementKey(accountId));
   await deleteSqliteFile(`${storeId}.db`);
 }
@@ -71,6 +73,7 @@ export function currentSession(): Session {
 async function openSession({ token, ...owner }: SignIn, isNewSignIn: boolean): Promise<void> {
   const { storeId, email } = owner;
   const database = await openDatabase(await openSqliteFile(`${storeId}.db`), randomUUID);
+  await recoverUnwritten({ database, storeId });
   if (isNewSignIn) await noteNewSignIn(database);
   const stopMirror = await startMirror(database);
   const media = mediaFolderOf(storeId);

@@ -14,12 +14,15 @@ export const splitTypedList = (typed: string) =>
 const asChip = (interest: string) =>
   INTERESTS.find((tag) => termKey(tag) === termKey(interest)) ?? interest;
 
-/** Adds typed interests to a list, leaving out what is there already in another case or number. */
-export function withTyped(list: readonly string[], typed: string): string[] {
-  const all = [...list, ...splitTypedList(typed).map(asChip)];
-  const keys = all.map(keyOf);
-  return all.filter((item, index) => keys.indexOf(keyOf(item)) === index);
+/** Leaves out what has come before in another case or number. */
+export function withoutRepeats(items: readonly string[]): string[] {
+  const keys = items.map(keyOf);
+  return items.filter((item, index) => keys.indexOf(keyOf(item)) === index);
 }
+
+/** Adds typed interests to those that are chosen. */
+export const withTyped = (list: readonly string[], typed: string) =>
+  withoutRepeats([...list, ...splitTypedList(typed).map(asChip)]);
 
 /** For forms: chips beside a text box. What is still in the box when Save is tapped counts too. */
 export const chosenAndTypedSchema = z

@@ -6,7 +6,7 @@ import { dateToText, readDateText } from '@/components/dateText';
 import { TextField } from '@/components/Field';
 import { Stack } from '@/components/Stack';
 import { useToday } from '@/components/useLocalTime';
-import { withTyped } from '@/features/children/typedList';
+import { withoutRepeats } from '@/features/children/typedList';
 import type { Child } from '@/features/children/useChildren';
 import type { Draft } from './draft';
 import { tagsOf } from './tags';
@@ -81,7 +81,7 @@ export function TagFields({ draft, problems, onChange, known }: FieldsProps & { 
   const { chosen, typed } = draft.tags;
   const suggested = known.slice(0, SUGGESTED_TAGS);
   // A suggestion gives way to the same tag in another spelling, and otherwise keeps its place.
-  const unlike = withTyped([...chosen, ...suggested], '');
+  const unlike = withoutRepeats([...chosen, ...suggested]);
   const chips = [...new Set([...suggested.filter((tag) => unlike.includes(tag)), ...chosen])];
   const addTyped = () => onChange({ tags: { chosen: tagsOf(draft.tags, known), typed: '' } });
   return (

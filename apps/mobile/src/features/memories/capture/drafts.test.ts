@@ -10,11 +10,11 @@ import { emptyDisk } from '@/data/test/disk';
 import { photosLeftWaiting } from '@/device/photoPicker';
 import { addPhotos } from './addPhotos';
 import { blankDraft, draftOf } from './draft';
-import { commitDraft } from './draftRows';
+import { commitDraft } from './commitDraft';
 import { keptDrafts, openDraft } from './drafts';
 
 const KEY = 'a'.repeat(64);
-const session = vi.hoisted(() => ({ accountId: 'carer', database: null as unknown as Database }));
+const session = vi.hoisted(() => ({ storeId: 'carer', database: null as unknown as Database }));
 
 vi.mock('@/data/session', async () => ({
   currentSession: () => session,
@@ -36,8 +36,8 @@ vi.mock('expo-file-system', () => ({
   },
 }));
 
-const signInAs = (accountId: string) =>
-  useSessionState.setState({ status: 'signed-in', session: { ...session, accountId } } as any);
+const signInAs = (storeId: string) =>
+  useSessionState.setState({ status: 'signed-in', session: { ...session, storeId } } as any);
 const blank = () => blankDraft('ava', '14/03/2026');
 const note = (text: string) =>
   memorySchema.parse({ childId: 'ava', type: 'text', text, takenOn: '2026-03-14' });
@@ -81,6 +81,16 @@ test('a photo taken as the sign-in lapses waits for its own account', async () =
   signInAs('carer');
   await adding;
   expect(keptDrafts()).toMatchObject([{ photos: [{ key: KEY }] }]);
+});
+
+test('a change that outlives its sign-in never reaches the next account', async () => {
+  const open = openDraft(blank());
+  signInAs('someone else');
+  const changing = open.change({ text: 'Private' });
+  expect([keptDrafts(), await relaunch()]).toEqual([[], []]);
+  signInAs('carer');
+  await changing;
+  expect(await relaunch()).toMatchObject([{ text: 'Private' }]);
 });
 
 test('"We did this" leaves another draft alone; an emptied or closed draft goes', async () => {

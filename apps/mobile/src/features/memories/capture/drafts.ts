@@ -1,11 +1,9 @@
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Database } from '@/data/database';
+import { keepValue } from '@/data/keptValues';
 import { useMirror } from '@/data/mirror';
 import { currentSession, useSessionState } from '@/data/session';
-import { warnBeforeUnload } from '@/device/unloadWarning';
-import { isWorthKeeping, SLOT_PREFIX, slotOf, type Draft } from './draft';
-import { writeDraft } from './draftRows';
+import { isWorthKeeping, mediaKeysOf, SLOT_PREFIX, slotOf, type Draft } from './draft';
 
 type Values = { values: Record<string, unknown> };
 
@@ -17,31 +15,25 @@ export const keptDrafts = ({ values }: Values = useMirror.getState()) =>
     key.startsWith(SLOT_PREFIX) ? ((values[key] as Draft | undefined) ?? []) : [],
   );
 
-export const useKeptDraft = (slot: string) => useMirror((mirror) => keptDraft(slot, mirror));
+const useKeptDraft = (slot: string) => useMirror((mirror) => keptDraft(slot, mirror));
 export const useKeptDrafts = () => useMirror(useShallow(keptDrafts));
 
-const unwritten = new WeakMap<Database, Map<string, Draft | undefined>>();
-
-/** Shows at once, and resolves when stored. Keystrokes that outrun the disk share one write. */
 export async function keepDraft(slot: string, draft: Draft | undefined): Promise<void> {
-  const { database } = currentSession();
-  useMirror.setState(({ values }) => ({ values: { ...values, [slot]: draft } }));
-  const waiting = unwritten.get(database) ?? new Map();
-  unwritten.set(database, waiting.set(slot, draft));
-  const stopWarning = warnBeforeUnload?.();
-  const writing = database.write(async ({ sql }) => {
-    const newest = waiting.get(slot);
-    if (waiting.delete(slot)) await writeDraft(sql, slot, newest);
-  });
-  await writing.finally(stopWarning);
+  // The sweep of unused files spares those named here.
+  const mediaKeys = draft && [...mediaKeysOf(draft, 'photo'), ...mediaKeysOf(draft, 'voice')];
+  await keepValue(currentSession(), slot, draft && { ...draft, mediaKeys });
 }
 
-function whenSignedInAs(accountId: string): Promise<void> {
+function isOpen(storeId: string): boolean {
+  const state = useSessionState.getState();
+  return state.status === 'signed-in' && state.session.storeId === storeId;
+}
+
+function whenOpen(storeId: string): Promise<void> {
   return new Promise((resolve) => {
     const unsubscribe = useSessionState.subscribe(check);
     function check() {
-      const state = useSessionState.getState();
-      if (state.status !== 'signed-in' || state.session.accountId !== accountId) return;
+      if (!isOpen(storeId)) return;
       unsubscribe();
       resolve();
     }
@@ -52,12 +44,14 @@ function whenSignedInAs(accountId: string): Promise<void> {
 /** A hold on one draft. It outlives its screen, so a recording that ends late still finds it. */
 export function openDraft(start: Draft) {
   const slot = slotOf(start);
-  const { accountId } = currentSession();
+  const { storeId } = currentSession();
   const latest = createStore(() => start);
   const get = () => keptDraft(slot) ?? latest.getState();
   let closed = false;
 
   async function set(changes: Partial<Draft>) {
+    // A late Undo or photo must not land in the draft of whoever signed in next.
+    if (!isOpen(storeId)) await whenOpen(storeId);
     if (closed) return;
     const draft = { ...get(), ...changes };
     latest.setState(draft, true);
@@ -71,7 +65,7 @@ export function openDraft(start: Draft) {
     change: (changes: Partial<Draft>) => set({ ...changes, edited: true }),
     setAwaitsPhotos: (awaitsPhotos: boolean) => set({ awaitsPhotos }),
     /** A sign-in can lapse during a recording. The file then waits for its own account. */
-    whenSignedIn: () => whenSignedInAs(accountId),
+    whenSignedIn: () => whenOpen(storeId),
     async close() {
       closed = true;
       await keepDraft(slot, undefined);

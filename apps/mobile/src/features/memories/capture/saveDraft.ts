@@ -5,7 +5,7 @@ import { today } from '@/components/useLocalTime';
 import { RecordGoneError } from '@/data/records';
 import { currentSession } from '@/data/session';
 import type { Draft } from './draft';
-import { commitDraft } from './draftRows';
+import { commitDraft } from './commitDraft';
 import { toMemories, typesSetAside, typesToSave, type DraftProblems } from './toMemories';
 
 /** "3 photos and a voice note", or nothing if no other type holds a file. */

@@ -89,3 +89,7 @@ test.each([
 ])('tags typed as %j', (typed) => {
   expect(tagsOf({ chosen: [], typed }, ['beach'])).toEqual(['beach', 'first steps']);
 });
+
+test('a tag that is also an interest stays as it was typed', () => {
+  expect(tagsOf({ chosen: [], typed: 'Dinosaur, animal' }, [])).toEqual(['Dinosaur', 'animal']);
+});

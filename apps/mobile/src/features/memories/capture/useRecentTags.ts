@@ -1,14 +1,14 @@
 import type { Sql } from '@/data/database';
 import { listRecords } from '@/data/records';
 import { useLiveQuery } from '@/data/useLiveQuery';
-import { withTyped } from '@/features/children/typedList';
+import { withoutRepeats } from '@/features/children/typedList';
 
 const TOPICS = ['memories'] as const;
 const MEMORIES_READ = 100;
 
 async function recentTags(sql: Sql): Promise<string[]> {
   const newestFirst = (await listRecords(sql, 'memories', MEMORIES_READ)).reverse();
-  return withTyped([...new Set(newestFirst.flatMap(({ tags }) => tags))], '');
+  return withoutRepeats([...new Set(newestFirst.flatMap(({ tags }) => tags))]);
 }
 
 export const useRecentTags = () => useLiveQuery(TOPICS, recentTags).data ?? [];

@@ -1,17 +1,8 @@
 import type { FieldsOf } from '@planner/shared';
-import { eq } from 'drizzle-orm';
-import type { Database, Sql } from '@/data/database';
+import type { Database } from '@/data/database';
 import { writeValue } from '@/data/keyValues';
 import { editRecord, insertRecord } from '@/data/records';
-import { settings } from '@/data/schema';
-import { mediaKeysOf, slotOf, type Draft } from './draft';
-
-export async function writeDraft(sql: Sql, slot: string, draft: Draft | undefined): Promise<void> {
-  if (!draft) return void (await sql.delete(settings).where(eq(settings.key, slot)));
-  // The sweep of unused files spares those named here.
-  const mediaKeys = [...mediaKeysOf(draft, 'photo'), ...mediaKeysOf(draft, 'voice')];
-  await writeValue(sql, slot, { ...draft, mediaKeys });
-}
+import { slotOf, type Draft } from './draft';
 
 /** New memories arrive in the transaction that ends their draft, so a kill can't leave both. */
 export async function commitDraft(
@@ -26,6 +17,6 @@ export async function commitDraft(
     for (const memory of memories.slice(original ? 1 : 0)) {
       await insertRecord(transaction, 'memories', memory);
     }
-    await writeDraft(transaction.sql, slotOf(draft), undefined);
+    await writeValue(transaction.sql, slotOf(draft), undefined);
   });
 }
