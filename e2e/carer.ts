@@ -8,7 +8,7 @@ import { newEmail } from '../packages/fake-api/src/test/client';
 const root = join(import.meta.dirname, '..');
 const catalogueFile = join(root, 'apps/mobile/assets/generated/activities.catalogue');
 export const catalogue = JSON.parse(readFileSync(catalogueFile, 'utf8'));
-export const activities: any[] = catalogue.activities;
+export const activities: any[] = catalogue.activities.filter(({ withdrawn }: any) => !withdrawn);
 
 /** The built server on an empty data folder, which goes when it stops. */
 export async function startServer(settings: Env = {}) {
