@@ -97,8 +97,7 @@ test('Settings tells the backup state, and deletion empties the server and every
   await tap(page, /^Free trial/);
   await tap(page, 'Start trial');
   await expect(page.getByText('14 days left').last()).toBeVisible();
-  await expect.poll(() => syncedChildId(phone)).toBeTruthy();
-  const childId = (await syncedChildId(phone))!;
+  const childId = await syncedChildId(phone);
   await phone.addFile(childId, 'photo', await makePhoto(1), { caption: 'Puddles' });
   const link = await phone.share({ childId });
 

@@ -16,6 +16,7 @@ import {
   type Server,
 } from './carer';
 import { chip, choose, openTab, text } from './family';
+import { choosePhotos, startFirstMemory } from './journal';
 
 // The other tabs stay in the page, but have no roles there.
 const cards = (page: Page) => page.getByTestId('memory').filter({ has: page.getByRole('button') });
@@ -157,17 +158,12 @@ test('a pending photo exports upright offline, then fails to upload and is retri
 }) => {
   const printed = await catchPrinting(page);
   await startWithAva(page, server);
-  await openTab(page, 'Memories');
-  await tap(page, 'New memory');
-  await tap(page, 'Start trial');
-  await expect(page.getByRole('button', { name: 'Save memory' })).toBeVisible();
+  await startFirstMemory(page);
   await context.setOffline(true);
   await chip(page, 'Photo').click();
   const onItsSide = sharp(await markedPicture()).withMetadata({ orientation: 6 });
   const buffer = await onItsSide.jpeg().toBuffer();
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose photos');
-  await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer });
+  await choosePhotos(page, { 'a.jpg': buffer });
   await fill(page, 'Caption', '<3 & more');
   await tap(page, 'Save memory');
   await expect(page.getByText('Memory saved')).toBeVisible();

@@ -38,8 +38,8 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 
-export const fill = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const fill = (page: Page, name: string, text: string) => field(page, name).fill(text);
 
 /** Keeps matching requests from the server until the result is called. */
 export async function holdBack(page: Page, url: string): Promise<() => void> {

@@ -1,9 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { dateInWords, daysAfter, formatTypedDate, monthsAfter } from '../packages/shared/src';
-import { activities, fill, shownIdeas, signIn, tap, test } from './carer';
+import { activities, field, fill, shownIdeas, signIn, tap, test } from './carer';
 import { chip, monthsAgo, openTab, setClock, startWithFamily, text, TODAY } from './family';
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 test('the form reads dates as people give them, and explains typed interests', async ({
   page,

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { Client } from '../packages/fake-api/src/test/client';
 
 /** Calls the server as the account that is signed in on this page, like another of its phones. */
@@ -10,7 +10,9 @@ export async function clientOf(page: Page): Promise<Client> {
 }
 
 /** The id of the account's first child, once the server has it. */
-export async function syncedChildId(client: Client): Promise<string | undefined> {
-  const { changes } = await client.changesPage();
-  return changes.find(({ kind }) => kind === 'children')?.record.id;
+export async function syncedChildId(client: Client): Promise<string> {
+  const firstChild = async () =>
+    (await client.changesPage()).changes.find(({ kind }) => kind === 'children')?.record.id;
+  await expect.poll(firstChild).toBeTruthy();
+  return (await firstChild())!;
 }

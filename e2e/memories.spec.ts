@@ -1,31 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { DAY_MS } from '../packages/shared/src';
 import { expectAccessible } from './access';
 import { button, cardTitles, fill, signIn, startWithAva, tap, test } from './carer';
-import { monthsAgo, openTab, startWithFamily } from './family';
+import { chip, monthsAgo, openTab, startWithFamily } from './family';
+import { choosePhotos, startFirstMemory } from './journal';
 
 /** On the screen in front: the tabs behind it are laid out too. */
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)'));
-const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
-
-async function startFirstMemory(page: Page) {
-  await openTab(page, 'Memories');
-  await tap(page, 'New memory');
-  await tap(page, 'Start trial');
-  await expect(button(page, 'Save memory')).toBeVisible();
-}
 
 async function save(page: Page) {
   await tap(page, 'Save memory');
   await expect(page.getByText('Memory saved')).toBeVisible();
-}
-
-async function pick(page: Page, files: Record<string, Buffer>) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Choose photos');
-  const named = Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: '' }));
-  await (await chooser).setFiles(named);
 }
 
 /** Stored on its side, as phones store them: upright it is taller than it is wide. */
@@ -55,7 +42,7 @@ test('words wait offline and then sync; they are edited, deleted and restored', 
   await startWithAva(page, server);
   await startFirstMemory(page);
   await context.setOffline(true);
-  await choose(page, 'Words');
+  await chip(page, 'Words').click();
   await tap(page, 'Save memory');
   await expect(shown(page, 'Write a few words')).toBeVisible();
   await fill(page, 'What happened?', 'She said <duck>');
@@ -111,7 +98,7 @@ test('photos outlast a kill, an expired trial and a failed upload, and reach a n
   test.slow();
   const email = await startWithAva(page, server);
   await startFirstMemory(page);
-  await pick(page, {
+  await choosePhotos(page, {
     'a.jpg': await photo('teal'),
     'menu.pdf': Buffer.from('%PDF-1.4 and so on'),
     'b.jpg': await photo('gold'),
@@ -125,14 +112,14 @@ test('photos outlast a kill, an expired trial and a failed upload, and reach a n
   const camera = page.waitForEvent('filechooser');
   await tap(page, 'Take a photo');
   await camera;
-  await page.clock.setSystemTime(Date.now() + 20 * 86_400_000);
+  await page.clock.setSystemTime(Date.now() + 20 * DAY_MS);
   await page.goto(server.url);
   await expect(page.getByRole('textbox', { name: 'Caption' })).toHaveValue('First paddle');
   await expect(shown(page, '2 of 10 photos')).toBeVisible();
   await expectAccessible(page, 'Photo draft');
 
   await page.route('**/media', (route) => route.abort('internetdisconnected'));
-  await choose(page, 'Words');
+  await chip(page, 'Words').click();
   await tap(page, 'Save memory');
   await expect(shown(page, 'You also have 2 photos')).toBeVisible();
   await tap(page, 'Save everything');
@@ -181,7 +168,7 @@ test('a denied microphone explains itself; a recording outlasts leaving and a lo
   await context.grantPermissions([]);
   await startWithAva(page, server);
   await startFirstMemory(page);
-  await choose(page, 'Voice');
+  await chip(page, 'Voice').click();
   await expect(shown(page, 'The microphone is off')).toBeVisible();
   await expect(button(page, 'Find Settings')).toBeVisible();
   await expect(button(page, 'Record')).toBeDisabled();
@@ -221,7 +208,7 @@ test('"We did this" takes one more tap, and leaves a sibling’s draft alone', a
   ]);
   await openTab(page, 'Memories');
   await tap(page, 'New memory');
-  await choose(page, 'Leo');
+  await chip(page, 'Leo').click();
   // The database's worker hears nothing more, as when a reload overtakes a write.
   await page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
   await fill(page, 'What happened?', 'Half a thought');

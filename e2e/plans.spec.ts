@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
+import { DAY_MS } from '../packages/shared/src';
 import { expectAccessible } from './access';
 import { cardTitles, fill, holdBack, shownIdeas, startWithAva, tap, test } from './carer';
 import { clientOf, syncedChildId } from './elsewhere';
 import { openTab } from './family';
-
-const DAY_MS = 86_400_000;
 
 test('check 12: an ended trial meets the Paywall, keeps the Archive, and is opened by Restore', async ({
   page,
@@ -27,8 +26,7 @@ test('check 12: an ended trial meets the Paywall, keeps the Archive, and is open
   await tap(page, 'Start trial');
   const shown = await shownIdeas(page);
 
-  await expect.poll(() => syncedChildId(phone)).toBeTruthy();
-  await phone.addNote((await syncedChildId(phone))!, { text: 'First steps' });
+  await phone.addNote(await syncedChildId(phone), { text: 'First steps' });
   await page.clock.setSystemTime(Date.now() + 15 * DAY_MS);
   await page.goto(server.url);
   await expect(page.getByText('Trial or plan ended')).toBeVisible();

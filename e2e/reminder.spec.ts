@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { signIn, startWithAva, test } from './carer';
+import { choose } from './family';
 
 async function setTime(page: Page, hour: string, minutes: string) {
-  await page.getByRole('combobox', { name: 'Hour' }).selectOption(hour);
-  await page.getByRole('combobox', { name: 'Minutes' }).selectOption(minutes);
+  await choose(page, 'Hour', hour);
+  await choose(page, 'Minutes', minutes);
 }
 
 test('a reminder at 22:30 is refused, and one set offline reaches the carer’s other device', async ({

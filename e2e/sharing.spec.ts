@@ -59,7 +59,7 @@ test('check 10: a relative with no sign-in and no script follows a link until it
   expect(everything).toMatch(new RegExp(`^${server.url}/s/[\\w-]{32}$`));
 
   const phone = await clientOf(page);
-  const childId = (await syncedChildId(phone))!;
+  const childId = await syncedChildId(phone);
   await phone.addNote(childId, { text: 'First steps', takenOn: '2026-03-04' });
   await phone.addNote(childId, { text: 'A hard night', onlyMe: true });
   await phone.addFile(childId, 'photo', await makePhoto(1), {

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 
-export const ROOT = new URL('..', import.meta.url);
+const ROOT = new URL('..', import.meta.url);
 export const SERVER = new URL('apps/api/dist/server/cli.js', ROOT);
 
 function read(path) {

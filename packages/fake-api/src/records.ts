@@ -1,4 +1,4 @@
-import { buildRecap, type FieldsOf, type StoredRecap } from '@planner/shared';
+import { buildRecap, monthAt, monthOf, type FieldsOf, type StoredRecap } from '@planner/shared';
 import {
   applyWrite,
   changesPage,
@@ -92,8 +92,8 @@ export function listRecaps({ state, user, now }: SignedInCall, childId: string):
   const memories = recordsOfChild(state, childId)
     .filter((record) => record.kind === 'memories' && !record.deletedAt)
     .map(({ id, fields }) => ({ id, ...(fields as FieldsOf<'memories'>) }));
-  const thisMonth = now.toLocaleDateString('sv', { timeZone: user.timezone }).slice(0, 7);
-  return [...new Set(memories.map((memory) => memory.takenOn.slice(0, 7)))]
+  const thisMonth = monthAt(now, user.timezone);
+  return [...new Set(memories.map((memory) => monthOf(memory.takenOn)))]
     .filter((month) => month < thisMonth)
     .sort()
     .reverse()

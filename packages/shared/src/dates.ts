@@ -41,3 +41,11 @@ export function momentInWords(instant: Date, today: string): string {
   const day = ['today', 'yesterday'][daysBetween(date, today)];
   return day ? `${day} at ${lightFormat(instant, 'HH:mm')}` : `on ${dateInWords(date)}`;
 }
+
+export const DAY_MS = 86_400_000;
+
+export const monthOf = (date: string) => date.slice(0, 7);
+
+/** The month, as YYYY-MM, that it is in a time zone. Swedish writes its dates that way round. */
+export const monthAt = (now: Date, timeZone: string) =>
+  monthOf(now.toLocaleDateString('sv', { timeZone }));

@@ -1,6 +1,7 @@
+import { DAY_MS } from './dates';
+
 export const TRIAL_DAYS = 14;
 export const FREE_BROWSE_LIMIT = 10;
-const DAY_MS = 86_400_000;
 
 export const ENTITLEMENT_STATUSES = ['none', 'trial', 'active', 'expired'] as const;
 

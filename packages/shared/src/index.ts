@@ -21,5 +21,6 @@ export * from './schemas/account';
 export * from './schemas/fields';
 export * from './schemas/records';
 export * from './text';
+export * from './turns';
 export * from './typed-date';
 export * from './vocabulary';

@@ -71,3 +71,6 @@ export function listInWords(items: readonly string[], joiner = 'and'): string {
 export function lengthInWords(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 }
+
+export const messageOf = (error: unknown) =>
+  error instanceof Error ? error.message : String(error);

@@ -19,7 +19,7 @@ type SharedLimit = keyof typeof SHARED_LIMITS;
 
 const REQUESTS_PER_MINUTE = 30_000;
 
-export function tooMany(secondsLeft: number): Refusal {
+function tooMany(secondsLeft: number): Refusal {
   const wait = plural(Math.max(1, Math.ceil(secondsLeft / 60)), 'minute');
   return new Refusal(429, 'too_many', `Too many tries. Wait ${wait}, then try again.`);
 }

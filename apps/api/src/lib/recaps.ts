@@ -1,6 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { recaps, records, users, type Db } from '@planner/db';
-import { buildRecap, type Recap, type RecapMemory, type StoredRecap } from '@planner/shared';
+import {
+  buildRecap,
+  monthAt,
+  type Recap,
+  type RecapMemory,
+  type StoredRecap,
+} from '@planner/shared';
 import { and, desc, eq, isNull, lt, max, sql } from 'drizzle-orm';
 import { withAccountLock, type Account } from './account-lock';
 import { ownRecord } from './records/lifecycle';
@@ -9,11 +15,6 @@ export type RecapSource = RecapMemory & { caption: string | null; activityTitle:
 
 /** A memory without its long text, which no recap needs. */
 export const recapSource = sql<RecapSource>`(${records.fields} - 'text') || jsonb_build_object('id', ${records.id})`;
-
-export function monthAt(now: Date, timeZone: string): string {
-  // Swedish dates are written YYYY-MM-DD.
-  return now.toLocaleDateString('sv', { timeZone }).slice(0, 7);
-}
 
 export async function listRecaps(account: Account, childId: string): Promise<StoredRecap[]> {
   await ownRecord(account, { kind: 'children', id: childId });

@@ -1,8 +1,8 @@
+import { messageOf } from '@planner/shared';
 import { Component, type ReactNode } from 'react';
 import { Button } from './Button';
 import { Screen } from './Screen';
 import { Empty } from './States';
-import { messageOf } from './toast';
 
 export function Trouble({ message, onRetry }: { message: string; onRetry(): unknown }) {
   return (

@@ -1,3 +1,4 @@
+import { messageOf } from '@planner/shared';
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 
@@ -20,9 +21,6 @@ function show(toast: Toast, duration: number): void {
 
 export const showToast = (message: string, action?: ToastAction) =>
   show({ message, action }, action ? 7000 : 3000);
-
-export const messageOf = (error: unknown) =>
-  error instanceof Error ? error.message : String(error);
 
 export const showError = (error: unknown) =>
   show({ message: messageOf(error), type: 'danger' }, 6000);

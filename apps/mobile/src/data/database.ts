@@ -1,4 +1,4 @@
-import type { RecordKind } from '@planner/shared';
+import { createTurns, type RecordKind } from '@planner/shared';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqliteFile } from '@/device/sqlite';
 import { migrate } from './migrations';
@@ -36,12 +36,7 @@ export async function openDatabase(file: SqliteFile, newId: () => string): Promi
 
   // There is one connection, so a statement that slipped into another caller's transaction would
   // be rolled back with it. Everything takes its turn.
-  let queue: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(job: () => PromiseLike<Result>): Promise<Result> {
-    const result = queue.then(job);
-    queue = Promise.allSettled([result]);
-    return result;
-  }
+  const inTurn = createTurns();
 
   return {
     read: (query) => inTurn(() => query(sql)),

@@ -5,8 +5,6 @@ import { showMedia, type ShownMedia } from './files/showing';
 import { currentSession } from './session';
 import { useSyncStatus } from './sync/loop';
 
-export type { MediaType };
-
 /** Writes a file to the account's permanent folder, and resolves with its key. */
 export const keepMedia = (bytes: Uint8Array<ArrayBuffer>, type: MediaType) =>
   currentSession().library.keep(bytes, type);

@@ -1,3 +1,4 @@
+import { messageOf } from '@planner/shared';
 import { CryptoDigestAlgorithm, digest, digestStringAsync, randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { entitlementKey } from '@/device/billing';
@@ -42,8 +43,7 @@ type SessionState =
 
 export const useSessionState = create<SessionState>(() => ({ status: 'starting' }));
 const enter = (state: SessionState) => useSessionState.setState(state, true);
-const enterBroken = (error: unknown) =>
-  enter({ status: 'broken', message: error instanceof Error ? error.message : String(error) });
+const enterBroken = (error: unknown) => enter({ status: 'broken', message: messageOf(error) });
 
 /** For the routes that need no sign-in. */
 export const publicApi = createApi({ baseURL: serverAddress });

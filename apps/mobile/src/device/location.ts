@@ -1,7 +1,5 @@
 import * as Location from 'expo-location';
-import { accessOf, type Access } from './access';
-
-export type LocationAccess = Access;
+import { accessOf } from './access';
 
 export const locationAccess = async () => accessOf(await Location.getForegroundPermissionsAsync());
 

@@ -6,7 +6,7 @@ import notifee, {
   TriggerType,
   type Event,
 } from '@notifee/react-native';
-import { isTimely, planReminders, toCalendarDate, toLocalTime } from '@planner/shared';
+import { createTurns, isTimely, planReminders, toCalendarDate, toLocalTime } from '@planner/shared';
 import { parseISO } from 'date-fns/parseISO';
 
 export interface Reminders {
@@ -27,14 +27,9 @@ const CHANNEL = {
 };
 
 const tapListeners = new Set<() => void>();
-let latest: Promise<unknown> = Promise.resolve();
 
 /** Otherwise a cancel could land in the middle of a schedule, and leave half of it standing. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = latest.then(change, change);
-  latest = done;
-  return done;
-}
+const inTurn = createTurns();
 
 // Dated one-offs, because a repeating trigger can't skip a day and drifts when the clocks change.
 const schedule = (time: string) =>

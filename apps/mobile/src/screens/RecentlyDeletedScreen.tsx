@@ -1,7 +1,8 @@
 import { DAYS_UNTIL_PURGE } from '@planner/shared';
 import { ListScreen } from '@/components/Screen';
 import { Empty, Loading } from '@/components/States';
-import { DeletedCard, useDeleted } from '@/features/memories/deleted/RecentlyDeleted';
+import { DeletedCard } from '@/features/memories/deleted/DeletedCard';
+import { useDeleted } from '@/features/memories/deleted/RecentlyDeleted';
 
 export function RecentlyDeletedScreen() {
   const { data, error } = useDeleted();

@@ -1,3 +1,4 @@
+import { messageOf } from '@planner/shared';
 import { CsvError, parse } from 'csv-parse/sync';
 import ExcelJS from 'exceljs';
 import { isUtf8 } from 'node:buffer';
@@ -18,8 +19,6 @@ export function sheetFormat(path: string): 'xlsx' | 'csv' {
   if (format === 'xlsx' || format === 'csv') return format;
   throw new CatalogueError(`${path} must be an Excel workbook (.xlsx) or a .csv file.`);
 }
-
-const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
 /** yauzl stops at the first byte past an entry's stated size, so a false size gains nothing. */
 async function refuseIfUnpacksTooBig(bytes: Buffer) {

@@ -2,7 +2,7 @@ import { copyFile, mkdir, open, readdir, rm } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import type { MediaStore } from './store';
 
-export async function syncToDisk(path: string, kind: 'file' | 'folder'): Promise<void> {
+async function syncToDisk(path: string, kind: 'file' | 'folder'): Promise<void> {
   // Windows can't sync a folder.
   if (kind === 'folder' && process.platform === 'win32') return;
   const handle = await open(path, kind === 'file' ? 'r+' : 'r');

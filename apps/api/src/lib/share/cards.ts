@@ -4,12 +4,13 @@ import {
   howOld,
   lengthInWords,
   listInWords,
-  monthInWords,
-  type Recap,
   markup,
+  monthAt,
+  monthInWords,
   type Markup,
+  type Recap,
 } from '@planner/shared';
-import { monthAt, type RecapSource } from '../recaps';
+import { type RecapSource } from '../recaps';
 import type { SharedMemory, Visit } from './visit';
 
 const NAMED_IN_RECAP = 3;

@@ -1,4 +1,4 @@
-import { dateInWords, monthInWords, markup, type Markup } from '@planner/shared';
+import { dateInWords, markup, monthInWords, monthOf, type Markup } from '@planner/shared';
 import { memoryCard, recapCard } from './cards';
 import { pageReply } from './document';
 import { memoriesBefore, memoriesInMonth, writePlace, type Place, type Visit } from './visit';
@@ -29,7 +29,7 @@ async function timeline(visit: Visit, before: Place | undefined) {
   let bytes = 0;
   let last = before;
   for (const memory of memories.slice(0, MEMORIES_PER_PAGE)) {
-    const month = memory.takenOn.slice(0, 7);
+    const month = monthOf(memory.takenOn);
     const startsMonth = !last?.takenOn.startsWith(month);
     const entry = markup`${(startsMonth || entries.length === 0) && markup`<h2>${monthInWords(month)}</h2>`}
       ${startsMonth && recapCard(visit, month, await memoriesInMonth(visit, month))}${memoryCard(visit, memory)}`;

@@ -1,4 +1,4 @@
-import { MAX_MEDIA_BYTES, type MediaVariant } from '@planner/shared';
+import { createTurns, MAX_MEDIA_BYTES, type MediaVariant } from '@planner/shared';
 import type { MediaFolder } from '@/device/mediaFolder';
 import { keyOfFile, mediaFileName } from '../mediaNames';
 import { createDownloader, type DownloadApi } from './downloads';
@@ -25,15 +25,12 @@ export function createMediaLibrary({ folder, api, sha256 }: LibraryParts) {
   let closed = false;
 
   // Changes to the folder take turns, so that no removal can overtake a write of the same file.
-  let queue: Promise<unknown> = Promise.resolve();
-  function inTurn(change: () => Promise<void>): Promise<void> {
-    const done = queue.then(() => {
+  const takeTurn = createTurns();
+  const inTurn = (change: () => Promise<void>) =>
+    takeTurn(() => {
       if (closed) throw new Error('You are signed out.');
       return change();
     });
-    queue = Promise.allSettled([done]);
-    return done;
-  }
 
   function download(key: string, type: MediaType, variant: MediaVariant): Promise<Bytes> {
     const name = mediaFileName(key, type, variant);
@@ -94,7 +91,7 @@ export function createMediaLibrary({ folder, api, sha256 }: LibraryParts) {
     /** After this no late download can put a file back in a folder that has been erased. */
     async close(): Promise<void> {
       closed = true;
-      await queue;
+      await takeTurn(() => undefined);
     },
   };
 }

@@ -1,10 +1,8 @@
-import { DAYS_UNTIL_PURGE, RECORD_KINDS } from '@planner/shared';
+import { DAY_MS, DAYS_UNTIL_PURGE, RECORD_KINDS } from '@planner/shared';
 import { and, eq, inArray, lt, notExists, sql as fragment } from 'drizzle-orm';
 import type { Database, Sql } from '../database';
 import { outbox, records } from '../schema';
 import type { MediaLibrary } from './library';
-
-const DAY_MS = 86_400_000;
 
 async function keysIn(sql: Sql, query: string): Promise<string[]> {
   return (await sql.values<[string]>(fragment.raw(query))).map(([key]) => key);

@@ -1,3 +1,4 @@
+import { messageOf } from '@planner/shared';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { isOnline, onReconnect } from '@/device/network';
@@ -64,7 +65,7 @@ export function startSyncLoop(parts: Pick<SyncContext, 'database' | 'api' | 'med
       );
       runWithin(retryAt === null ? POLL_MS : retryAt - Date.now());
     } catch (error) {
-      report({ trouble: error instanceof Error ? error.message : String(error) });
+      report({ trouble: messageOf(error) });
       runWithin(AFTER_TROUBLE_MS);
     }
   }

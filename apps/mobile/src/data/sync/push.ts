@@ -1,3 +1,4 @@
+import { messageOf } from '@planner/shared';
 import { and, eq, isNull, lt, lte, ne, notExists, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { ApiError } from '../apiError';
@@ -74,7 +75,7 @@ const nextWrite = prepared((sql) => {
 function recordFailure({ database, now }: SyncContext, write: Write, error: unknown) {
   const { problem, status, reply } = error instanceof ApiError ? error : new ApiError('failed', '');
   if (problem !== 'failed' && problem !== 'refused') throw error;
-  const message = error instanceof Error ? error.message : String(error);
+  const message = messageOf(error);
 
   return database.write(async (transaction) => {
     if (reply?.current) {

@@ -1,3 +1,4 @@
+import { messageOf } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
@@ -8,7 +9,6 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { messageOf } from '@/components/toast';
 import { currentSession, eraseSession, useAccountEmail } from '@/data/session';
 
 export function DeleteAccount() {

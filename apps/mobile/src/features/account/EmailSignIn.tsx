@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { codeRequestSchema, codeVerificationSchema } from '@planner/shared';
+import { codeRequestSchema, codeVerificationSchema, messageOf } from '@planner/shared';
 import { useForm } from 'react-hook-form';
 import { Button, useSinglePress } from '@/components/Button';
 import { FormText } from '@/components/FormText';
 import { Inline, Stack } from '@/components/Stack';
-import { messageOf, showToast } from '@/components/toast';
+import { showToast } from '@/components/toast';
 import { beginSession, publicApi } from '@/data/session';
 
 export function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }) {

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, type Option } from '@/components/Chip';
+import { FiltersInUse } from '@/components/FiltersInUse';
 import { Select } from '@/components/Select';
 import { Inline } from '@/components/Stack';
 import { useLargeText } from '@/components/useLargeText';
@@ -89,22 +90,13 @@ export const FilterBar = memo(function FilterBar({ filters, onChange, childName 
           onPress={() => onChange({ ...filters, mine: !filters.mine })}
         />
       </Inline>
-      {!open && inUse.length > 0 && (
-        <Inline wrap gap="sm">
-          {inUse.map(({ key, options }) => {
-            const label = options.find(({ value }) => value === filters[key])?.label ?? '';
-            return (
-              <Chip
-                key={key}
-                selected
-                icon="close"
-                label={label}
-                aria-label={`Remove filter: ${label}`}
-                onPress={() => onChange({ ...filters, [key]: DEFAULT_FILTERS[key] })}
-              />
-            );
-          })}
-        </Inline>
+      {!open && (
+        <FiltersInUse
+          filters={inUse.map(({ key, options }) => ({
+            label: options.find(({ value }) => value === filters[key])?.label ?? '',
+            remove: () => onChange({ ...filters, [key]: DEFAULT_FILTERS[key] }),
+          }))}
+        />
       )}
       {open && (
         <Card>

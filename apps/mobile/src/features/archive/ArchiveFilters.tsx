@@ -3,8 +3,8 @@ import { memo, useCallback, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, Shelf } from '@/components/Chip';
+import { FiltersInUse } from '@/components/FiltersInUse';
 import { Select } from '@/components/Select';
-import { Inline } from '@/components/Stack';
 import type { Sql } from '@/data/database';
 import { useLiveQuery } from '@/data/useLiveQuery';
 import { MEMORIES } from '../learning/doneActivities';
@@ -51,7 +51,9 @@ export const ArchiveFilters = memo(function ArchiveFilters(props: FiltersProps) 
   const inUse = [
     { label: value.tag, without: { tag: null } },
     { label: rangeInWords(value), without: { from: null, to: null } },
-  ].flatMap(({ label, without }) => (label ? { label, without } : []));
+  ].flatMap(({ label, without }) =>
+    label ? { label, remove: () => onChange({ ...value, ...without }) } : [],
+  );
 
   return (
     <>
@@ -82,20 +84,7 @@ export const ArchiveFilters = memo(function ArchiveFilters(props: FiltersProps) 
           }}
         />
       )}
-      {!open && inUse.length > 0 && (
-        <Inline wrap gap="sm">
-          {inUse.map(({ label, without }) => (
-            <Chip
-              key={label}
-              selected
-              icon="close"
-              label={label}
-              aria-label={`Remove the filter ${label}`}
-              onPress={() => onChange({ ...value, ...without })}
-            />
-          ))}
-        </Inline>
-      )}
+      {!open && <FiltersInUse filters={inUse} />}
     </>
   );
 });

@@ -14,7 +14,7 @@ export const dateRangeSchema = z
     message: 'The last day can’t be before the first',
   });
 
-export const rangeToText = ({ from, to }: DateRange) => ({
+const rangeToText = ({ from, to }: DateRange) => ({
   from: dateToText(from),
   to: dateToText(to),
 });

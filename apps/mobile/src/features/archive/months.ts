@@ -1,3 +1,4 @@
+import { monthOf } from '@planner/shared';
 import type { ListedMemory } from './queries';
 
 export interface MonthHeading {
@@ -6,8 +7,6 @@ export interface MonthHeading {
   /** The children who have a memory listed in it. */
   childIds: string[];
 }
-
-export const monthOf = (date: string) => date.slice(0, 7);
 
 /** Puts a heading before each month of a list that is already in order. */
 export function withMonthHeadings<Memory extends Pick<ListedMemory, 'takenOn' | 'childId'>>(

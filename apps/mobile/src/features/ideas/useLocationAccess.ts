@@ -2,15 +2,11 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { showToast } from '@/components/toast';
-import {
-  askForLocation,
-  findHemisphere,
-  locationAccess,
-  type LocationAccess,
-} from '@/device/location';
+import { type Access } from '@/device/access';
+import { askForLocation, findHemisphere, locationAccess } from '@/device/location';
 import { hemisphere } from './conditions';
 
-const useKnown = create<{ access: LocationAccess | null }>(() => ({ access: null }));
+const useKnown = create<{ access: Access | null }>(() => ({ access: null }));
 
 // A browser that can't report the permission can still ask for it.
 const refresh = () =>
@@ -20,7 +16,7 @@ const refresh = () =>
   );
 
 /** Null until it has been read. It is read again on return from the system's Settings. */
-export function useLocationAccess(): LocationAccess | null {
+export function useLocationAccess(): Access | null {
   useEffect(() => {
     refresh();
     const foreground = AppState.addEventListener('change', refresh);

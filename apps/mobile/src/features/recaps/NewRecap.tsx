@@ -1,3 +1,4 @@
+import { monthOf } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Card } from '@/components/Card';
@@ -6,7 +7,6 @@ import { useToday } from '@/components/useLocalTime';
 import type { Sql } from '@/data/database';
 import { useLiveQuery } from '@/data/useLiveQuery';
 import { space } from '@/theme/tokens';
-import { monthOf } from '../archive/months';
 import type { Child } from '../children/useChildren';
 import { MEMORIES } from '../learning/doneActivities';
 import { monthAfter, monthName, stageInWords } from './stage';

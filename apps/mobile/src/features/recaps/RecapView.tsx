@@ -1,4 +1,4 @@
-import { monthInWords } from '@planner/shared';
+import { monthInWords, monthOf } from '@planner/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Button } from '@/components/Button';
@@ -9,7 +9,6 @@ import { Empty, Loading } from '@/components/States';
 import { attempt } from '@/components/toast';
 import { useToday } from '@/components/useLocalTime';
 import { LoadFailure } from '../archive/LoadFailure';
-import { monthOf } from '../archive/months';
 import type { Child } from '../children/useChildren';
 import { RecapHero } from './RecapHero';
 import { ActivitiesDone, Highlights, RecapMosaic, TopInterests } from './RecapSections';

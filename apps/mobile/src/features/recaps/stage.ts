@@ -3,10 +3,10 @@ import {
   ageInWords,
   daysAfter,
   MONTH_NAMES,
+  monthOf,
   monthsAfter,
   monthsInWords,
 } from '@planner/shared';
-import { monthOf } from '../archive/months';
 
 /** For a month that came in a link. */
 export const isMonth = (text: string) => /^[12]\d{3}-(0[1-9]|1[0-2])$/.test(text);

@@ -1,4 +1,4 @@
-import { buildRecap, type Recap } from '@planner/shared';
+import { buildRecap, monthOf, type Recap } from '@planner/shared';
 import { asc, desc } from 'drizzle-orm';
 import { useCallback } from 'react';
 import type { Sql } from '@/data/database';
@@ -6,7 +6,6 @@ import { definePreference } from '@/data/preference';
 import { records } from '@/data/schema';
 import { useLiveQuery } from '@/data/useLiveQuery';
 import { LIST_TOPICS } from '../archive/feed';
-import { monthOf } from '../archive/months';
 import { inScope, readMemories, type ListedMemory, type MemoryFilter } from '../archive/queries';
 import { monthAfter } from './stage';
 

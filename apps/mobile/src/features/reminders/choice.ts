@@ -1,4 +1,4 @@
-import type { User } from '@planner/shared';
+import { createTurns, type User } from '@planner/shared';
 import { definePreference } from '@/data/preference';
 import { currentSession } from '@/data/session';
 
@@ -20,11 +20,11 @@ async function exchange(): Promise<void> {
   if (!changedMeanwhile) await reminderChoice.set({ reminderOn, reminderTime, unsent: false });
 }
 
-let exchanging = Promise.resolve();
+const inTurn = createTurns();
 
 /** One at a time, so that the last choice arrives last. A failure is left for the next to mend. */
 export function syncReminderChoice(): void {
-  exchanging = exchanging.then(exchange).catch(console.warn);
+  inTurn(exchange).catch(console.warn);
 }
 
 export async function chooseReminder(change: Partial<ReminderChoice>): Promise<void> {

@@ -12,7 +12,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast';
 import { useClose } from '@/components/useClose';
-import { AVATAR_PICTURES } from '../children/labels';
+import { childOption } from '../children/labels';
 import { useChild, useChildren, type Child } from '../children/useChildren';
 import { copyLink } from './copyLink';
 import { linkFormSchema, type LinkFormValues } from './linkFormSchema';
@@ -75,11 +75,7 @@ export function LinkForm({ firstChild }: { firstChild: Child }) {
     >
       <Choice
         label="Whose memories"
-        options={children.map((child) => ({
-          value: child.id,
-          label: child.name,
-          picture: AVATAR_PICTURES[child.avatar],
-        }))}
+        options={children.map(childOption)}
         value={childId}
         onChange={(value) => setValue('childId', value)}
       />

@@ -1,4 +1,4 @@
-import type { ShareLink, ShareLinkRequest } from '@planner/shared';
+import { createTurns, type ShareLink, type ShareLinkRequest } from '@planner/shared';
 import { ApiError } from '@/data/apiError';
 import { definePreference } from '@/data/preference';
 import { currentSession, type Session } from '@/data/session';
@@ -10,7 +10,7 @@ export const unsentRevokes = definePreference<string[]>('sharing.unsentRevokes',
 
 const isUnknownToServer = (error: unknown) => error instanceof ApiError && error.status === 404;
 
-let latest: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 /**
  * One call at a time, so that a slow list can't undo a later revoke on screen. An answer that
@@ -21,13 +21,11 @@ function exchange<Answer>(
   keep: (answer: Answer) => Promise<unknown>,
 ): Promise<Answer> {
   const session = currentSession();
-  const result = latest.then(async () => {
+  return inTurn(async () => {
     const answer = await call(session);
     if (currentSession() === session) await keep(answer);
     return answer;
   });
-  latest = Promise.allSettled([result]);
-  return result;
 }
 
 export const refreshLinks = () => exchange(({ api }) => api.listShareLinks(), knownLinks.set);

@@ -1,8 +1,8 @@
-import { MAX_VOICE_SECONDS } from '@planner/shared';
+import { MAX_VOICE_SECONDS, messageOf } from '@planner/shared';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { ask } from '@/components/Dialog';
-import { attempt, messageOf, showToast } from '@/components/toast';
+import { attempt, showToast } from '@/components/toast';
 import { keepMedia } from '@/data/media';
 import { startRecording } from '@/device/recorder';
 import { warnBeforeUnload } from '@/device/unloadWarning';

@@ -1,11 +1,9 @@
-import { DAYS_UNTIL_PURGE } from '@planner/shared';
+import { DAY_MS, DAYS_UNTIL_PURGE } from '@planner/shared';
 import { and, desc, eq, inArray, isNotNull, or } from 'drizzle-orm';
 import type { Sql } from '@/data/database';
 import { isLive } from '@/data/records';
 import { storedColumns, toStored, type Stored } from '@/data/rows';
 import { records } from '@/data/schema';
-
-const DAY_MS = 86_400_000;
 
 export type Deleted = { daysLeft: number } & (
   | { kind: 'children'; record: Stored<'children'> }
