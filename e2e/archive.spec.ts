@@ -166,11 +166,12 @@ test('a pending photo exports upright offline, then fails to upload and is retri
   await choosePhotos(page, { 'a.jpg': buffer });
   await fill(page, 'Caption', '<3 & more');
   await tap(page, 'Save memory');
-  await expect(page.getByText('Memory saved')).toBeVisible();
+  const message = (await page.getByRole('alert').boundingBox())!;
+  const { y, height } = (await button(page, 'Export').boundingBox())!;
+  expect(message.y, 'the message leaves Export clear').toBeGreaterThanOrEqual(y + height);
   await expectCards(page, 'Pending');
 
-  // Forced, so that it lands on whatever is there, as a thumb would.
-  await button(page, 'Export').click({ force: true });
+  await tap(page, 'Export');
   await tap(page, 'Make a PDF for Ava');
   await expect(printed.locator('h3')).toHaveText('<3 & more');
   const source = await printed.locator('img').getAttribute('src');
