@@ -20,7 +20,7 @@
     - Roll the socks into a ball and kneel beside your baby, who is lying face up on the floor.
     - Hold it 25 cm away, wherever they happen to be looking, until their eyes lock on.
     - Inch it up and over in an arc, taking about ten seconds to reach the middle.
-    - If they lose it, go back and collect their gaze.
+    - If they lose it, go back and collect their gaze. The youngest may follow only as far as the middle.
     - Let it set on the far side, and rest before it rises again.
   say: Up it comes. Over the top. And down it goes.
   easier: Travel just a hand's width and back.

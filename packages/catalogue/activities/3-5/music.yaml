@@ -127,7 +127,7 @@
     - Hold your baby snugly and step from side to side, singing anything that you love.
     - Halfway through a line, stop both your feet and your voice.
     - Look at them with a friendly, puzzled face.
-    - At the first bob, kick or squeak, say what you think it means and dance on.
+    - At the first bob, kick or squeak, say what you think it means and dance on. After five quiet seconds, dance on anyway.
     - Have a good long stretch of song between stops.
   say: Oh, we stopped. Was that a wriggle? You want more!
   easier: Take a glance at your face as the request.
@@ -161,7 +161,7 @@
   steps:
     - Clear the table completely and sit with your baby held upright on your knee, their hands resting on top.
     - Pat the table a few times beside their fingers, so that they feel it tremble.
-    - When they start to slap, sing a lively song and let them drum through it in their own way.
+    - Slide your fingers under their wrist and help with a pat or two. Then sing a lively song and let them drum in their own way.
     - For the second verse, slide your flat hand under theirs, so that the drum turns soft.
     - Take it away again for a loud finish.
   say: You drum and I'll sing. Now it's quiet, because that's my hand!

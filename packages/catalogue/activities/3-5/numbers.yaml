@@ -94,7 +94,7 @@
     - Do the second at the same pace.
     - Hold the third ready and look at them until they look back. Snap it and rub their tummy.
     - Work along the rest in threes. After the very last pop, say all done and scoop them up.
-  say: One, pop. Two, pop. And... three, pop! Three poppers, all done.
+  say: One, pop. Two, pop. And... three, pop! That was the last one. All done!
   easier: With a wriggler, do just the three poppers of a vest, and skip the pause.
   harder: Hold each third popper until they kick or make a sound to ask for it.
   why: A count that always ends in being picked up helps your baby to lie still for a moment, because they can hear the end coming.

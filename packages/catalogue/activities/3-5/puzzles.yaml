@@ -55,7 +55,7 @@
     - Sit on the floor with your baby leaning against you, and dance the toy in front of them.
     - Lay it across their thighs and, as they watch, cover its top half with the flannel.
     - Ask where it has gone, and give one foot a twitch.
-    - Wait. Pulling the toy and pulling the flannel are both good answers.
+    - Wait. Pulling the toy and pulling the flannel are both good answers. If they only look, put the foot in their hand and slide the flannel off.
     - Let them keep it for a cuddle before it hides again.
   say: Where's teddy? I can see two feet. There's the rest of him!
   easier: Cover the feet and leave the face out.

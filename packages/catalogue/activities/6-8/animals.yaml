@@ -57,7 +57,7 @@
     - Give a low trumpet, then plod across with slow, swaying steps.
     - Quack, and come back in a small waddle.
     - Miaow, and glide over on silent feet.
-    - Now make one of the noises and stand still. Can you feel them getting ready for that ride?
+    - Make one of the noises again, pause for a breath, then give that ride. After many goes, they may wriggle in the pause.
   say: Here comes the elephant. Plod, plod, plod.
   easier: Give the rides sitting down, using only your knees and shoulders.
   harder: Offer two of the noises in turn, and do the one that gets a wriggle.
@@ -90,7 +90,7 @@
   steps:
     - Sit your baby between your legs on the floor. Lay the animal across their knees and stroke it from head to tail, purring.
     - Stroke their arm in just the same way, so that they know how it feels.
-    - Wait for their hand. Purr whenever it lies flat or slides.
+    - Rest your hand over theirs for a stroke or two, then let go. Purr whenever their hand lies flat or slides.
     - When it clutches, simply go quiet and show the stroke again. There is no need to say no.
     - Let the animal thank them with a nuzzle.
   say: Gently, gently. Prrrr. She likes that.

@@ -126,7 +126,7 @@
   steps:
     - Put the balls in three of the hollows. Sit your baby on the floor between your legs, leaning on you, and hold the tin flat over their knees with one hand.
     - Let them swipe. The balls will wobble but mostly stay put.
-    - Wait for them to try coming down from the top with spread fingers.
+    - Lift one out from above to show how, put it back and wait. If they cannot get a grip, raise a ball halfway into their hand.
     - When one is out, poke your finger in the empty nest for them to notice.
     - Return the runaways with a plop.
   say: It's wobbling. Fingers round it... out! That nest is empty.

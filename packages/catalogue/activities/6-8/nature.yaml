@@ -124,14 +124,14 @@
   keywords: [leaves, crunching, colour]
   materials: [Two large clean dry fallen leaves from a tree that you know]
   steps:
-    - Put one leaf at the far end of a bench, and sit with one arm round your baby. Hold the other out to the side at arm's length, so that daylight glows through it.
+    - Put one leaf at the far end of a bench, and sit with one arm round your baby. Hold the other leaf out to the side at arm's length, so that daylight glows through it.
     - Spin it by the stalk, one way and then the other.
     - Sail it slowly up and down, still far from their hands, and wait for their eyes to follow.
     - Hold it out past the end of the bench, close your fist slowly and let them hear it crackle.
     - Let the bits fall to the ground while they watch. Brush your hand clean before you touch your baby.
   say: It's golden. Round it spins. Now listen. Crrrunch!
   easier: Stop after the twirling if the crunch makes them flinch.
-  harder: Crunch the second leaf low down, out of their sight and reach, and see if they hunt for the noise.
+  harder: Crunch the spare leaf low down, out of their sight and reach, and see if they hunt for the noise.
   why: Staying with one object lets your baby gather its look, movement and sound into a single idea.
   learningAreas: [world, communication]
   goals: [natural-world, listening]

@@ -162,7 +162,7 @@
     - Carry your baby to a wardrobe or coat cupboard, knock twice and put your ear to it.
     - Open it slowly and greet whatever lives there.
     - Say goodbye, step back and shut it.
-    - Bring them close again and wait. Any pat or slap from them counts as a knock, and opens it at once.
+    - Bring them close again and wait. Any pat or slap from them counts as a knock, and opens it at once. If none comes, pat the door together.
     - Go calling at a second door.
   say: Knock, knock. Who's in? Hello, coats!
   easier: Open up when they so much as look from you to the door.

@@ -91,7 +91,7 @@
     - Open the book across your knees with your baby in your lap.
     - Say a few words about the page, then raise the next one halfway.
     - Peek round it, wonder what is there, and wait.
-    - When they shove it over, greet the new picture at once.
+    - If they only look, bring the page to their hand. When any swipe sends it over, greet the new picture at once.
     - Keep up with them, even if that means one word a page or going backwards.
   say: What's next? Turn the page. A boat!
   easier: Lean the page so far that a touch makes it fall.
