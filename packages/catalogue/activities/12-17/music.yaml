@@ -55,9 +55,9 @@
   steps:
     - Sit with your child on your lap and one of their feet in your hand.
     - Tap its sole lightly with your fist, chanting "Cobbler, cobbler, mend my shoe. Get it done by half past two."
-    - Ask for the other foot, and wait for it to be offered.
+    - Point to the other foot and ask for it. Wait a moment, then mend that one too.
     - Now prop up your own foot and show them a fist to hammer with.
-    - Chant while they bang, then wiggle your toes and thank the cobbler.
+    - Chant while they bang or pat, then wiggle your toes and thank the cobbler.
   say: Tap, tap, tap, tap. All mended! Where's your other foot?
   easier: Let them hold your wrist and ride along with the hammer.
   harder: Use two fists, one after the other.
@@ -215,7 +215,7 @@
   version: 1
   title: Tortillitas for everyone
   emoji: 🫓
-  summary: Pat out a little tortilla for each person your child names, to a rhyme from Mexico.
+  summary: Pat out a little tortilla for each person your child picks, to a rhyme from Mexico.
   minAgeMonths: 16
   maxAgeMonths: 29
   minutes: 3
@@ -233,8 +233,8 @@
     - Clap with one hand on top and then the other, as though flattening something between them.
     - Chant "Tortillitas para mamá" (tor-tee-yee-tas pa-ra ma-ma), which means little tortillas for Mum. Use any name that fits your home.
     - Hold out your flat palm to serve it, and munch.
-    - Start the next one, but stop after "para" and wait for your child to name or point at someone.
-    - Pat one out together for everybody they think of, the cat included.
+    - Start the next one, but stop after "para" and wait for your child to name or point at someone. If they do not, offer two names and go with a look or a sound.
+    - Pat one out together for everybody they pick, the cat included.
   say: Tortillitas para... who's this one for? For Nana!
   easier: Let them pat on your palm, and take turns between just the two of you.
   harder: Make a tiny, quiet one for a baby and a big, slow one for someone tall.

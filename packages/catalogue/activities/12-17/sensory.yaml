@@ -128,7 +128,7 @@
     - Dry one leg with quick little pats, saying "pat, pat" in a high voice.
     - Dry the other with slow rubs and a low voice.
     - Dry their middle with one long, still hug.
-    - Take an arm, mime patting and rubbing in the air, and do whichever they copy or smile at.
+    - Take an arm, mime a pat, a rub and a hug in turn, and do whichever they copy or smile at.
   say: Pat, pat, pat? Or ruuub, ruuub? You want the hug!
   easier: Do the three in the same order every night until they know what is next.
   harder: Give them a corner of the towel to dry your hand their favourite way.
@@ -269,7 +269,7 @@
   steps:
     - Pick a time when something at home is humming or ticking. Stand a few steps away from it, with your child on your hip.
     - Freeze, put a hand to your ear and whisper about it.
-    - Go whichever way they turn or point, stopping to listen again.
+    - Go whichever way they turn or point, stopping to listen again. If they give no sign, creep towards the sound yourself.
     - When you find the fridge, clock or pipe, name it and make its noise yourself.
     - If the sound came from outside, say what it was and listen for another.
   say: Listen! What's that? It's the washing machine. Whum, whum.

@@ -19,8 +19,8 @@
   steps:
     - Check for yourself where the moon is, then turn the lights low. If none of your windows shows it, hunt for a star or a street lamp.
     - Carry your child to a window that does not have it. Look high and low, and shake your head.
-    - Ask where to try next and follow their lean or point.
-    - At the right window, keep quiet long enough for them to find it first.
+    - Ask where to try next and follow their lean or point, or choose a window yourself.
+    - At the right window, keep quiet long enough for them to find it first. If they do not, point and name it.
     - Stretch up as if to touch it, agree that it is much too far, and blow it a kiss.
   say: Is the moon here? No. Is it here? There it is!
   easier: Go straight to the right window and line your pointing finger up with their eyes.

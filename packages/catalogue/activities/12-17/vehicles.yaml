@@ -199,7 +199,7 @@
     - Carry them to a shut window that looks on to the street. If you have none, watch from your front door with them in your arms.
     - Give each part of the job one word as it happens, such as up, tip, bang and down.
     - When it has gone, sit on the floor together and act out what you saw. For the lorry, raise both arms with a whine, tip your hands and lower them.
-    - Say only the words, and see which actions your child remembers.
+    - Do it again with the same words, and pause for your child to join in. Lifting their arms is plenty.
   say: Up goes the bin. Tip! Bang, bang. And down.
   easier: If the noise worries them, watch from further back in the room and just name it.
   harder: Ask at teatime what the lorry did, and let their arms tell the story.

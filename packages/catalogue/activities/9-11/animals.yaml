@@ -161,7 +161,7 @@
     - Sit your baby on your lap, facing out, and hold one hand where you can both see it.
     - Open your fingers wide from your thumb, then snap them shut with a quack. Do three slow ones.
     - Rest their forearm on your other hand, so that their fingers are free, and wait.
-    - Give a tiny, high quack whenever their hand opens and closes.
+    - Give a tiny, high quack whenever their fingers move. If they stay still, touch their palm so that they close.
     - Let your big beak catch their finger softly, then offer your finger for the small beak to catch.
   say: Open, shut. Quack! Has your hand got a quack in it?
   easier: Touch their palm with your finger, and quack as their hand closes round it.

@@ -85,7 +85,7 @@
   seasons: []
   interestTags: [balls]
   keywords: [poking, placing, balance]
-  materials: [A light plastic ball about the size of a grapefruit, A wide plastic tub that the ball sits on]
+  materials: [A light plastic ball about the size of a grapefruit, A low plastic tub a little narrower than the ball]
   steps:
     - Stand the tub between your baby's feet and settle the ball on its rim.
     - Hold up one finger, bring it in slowly and poke the ball off.

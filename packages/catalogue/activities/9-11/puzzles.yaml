@@ -55,10 +55,10 @@
     - Hold the lid upright on the floor, within reach of your sitting baby.
     - Walk the toy round behind it and stand it close to one edge.
     - Let them pat, push and scratch at the lid. They are finding out that it is solid.
-    - If they get stuck, peep the toy round the side for a second and put it back.
+    - If they get stuck, peep the toy round the side for a second and put it back. Still stuck? Leave half of it sticking out.
     - When a hand comes round or over, let them keep the prize for a good while.
   say: You can see it, but something is in the way.
-  easier: Start with half of the toy sticking out past the edge.
+  easier: Tilt the lid back until it is low enough to reach over.
   harder: Stand the toy behind the very middle, so that their hand must first move away from it.
   why: Giving up the straight way and trying another is an early piece of sticking with a problem.
   learningAreas: [personal, world]
@@ -197,7 +197,7 @@
     - Tap the knob, then let your baby work out how to lift the lid.
     - When the toy is out, lower the lid slowly and slide it about until it drops into place.
     - Take it off and hand it over, holding the pan steady.
-    - Let them try it crooked and upside down. Cheer the clunk when it settles.
+    - Let them try it crooked and upside down. When it lands anywhere on the pan, slide it home together and cheer the clunk.
   say: Off! Now on. Nearly, nearly... clunk.
   easier: Rest the lid half on, so that a small push finishes the job.
   harder: Offer the lid knob side down, so that it has to be turned over first.
@@ -230,9 +230,9 @@
   materials: [A clean low sturdy cardboard box with flaps]
   steps:
     - Strip off all tape, staples and labels and bin them. Bend each flap to and fro until it swings easily.
-    - Hold the box on the floor at arm's length from your sitting baby, with one flap standing up.
+    - Hold the box on the floor where your sitting baby can just reach it, with one flap standing up.
     - Let them bat it flat, and give it a creak and a bump as it moves.
-    - Wait to see whether they can hook their fingers under and raise it again.
+    - Wait to see whether they can hook their fingers under and raise it again. Lift the edge a little to start them off.
     - Turn the box to bring a longer or shorter flap round.
   say: Creeeak, open. Bump, shut.
   easier: Lift the flap for them each time, so that their job is only to push.

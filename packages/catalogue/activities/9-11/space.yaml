@@ -20,7 +20,7 @@
     - Roll one sock and push it into the toe of the other, to make a head with a short tail.
     - Sit facing your baby and fly it across at their chest height, with a long, soft whoosh.
     - Take it round behind your back and bring it past again on the same path.
-    - Keep the speed steady, so that they can get a hand ready before it arrives.
+    - Keep the speed steady, so that they can get a hand ready before it arrives. If they miss twice, slow almost to a stop by their hand.
     - When they catch the tail, let go and give them time to inspect their comet.
   say: Here it comes again. Whoooosh. Caught it!
   easier: Let the comet hover in front of them until their fingers close.

@@ -55,10 +55,10 @@
     - Read the first page in a sing-song voice, with plenty of ups and downs.
     - Put the open book in your baby's lap. Any way up will do.
     - Lie down beside them with your chin on your hands, and stay silent.
-    - When they babble at a page, gasp and ask what happened next.
+    - When they babble at a page or slap it, gasp and ask what happened next.
     - If a sound is close to something in the picture, say that word back clearly.
   say: Ba? Yes, a ball! And then what happened?
-  easier: Treat a slap on the page as their line of the story.
+  easier: Keep them on your lap and hold the book, leaving a long gap after each page.
   harder: Go back to the same page later and listen for the same sound.
   why: Babies often babble more when a book is open and someone answers. They are trying out the tune of reading.
   learningAreas: [communication, literacy]

@@ -54,7 +54,7 @@
   steps:
     - Steady your baby in a shallow bath with one arm, and sink the colander in front of them.
     - Lift it over their toes so that it rains, and watch until the last drip.
-    - Hold it loosely, just above the water, and wait for them to push it down. Look at the water coming in through the holes.
+    - Hold it loosely, just above the water, and sink it as soon as they pat or push it. Look at the water coming in through the holes.
     - When they grip the rim, put a finger underneath and help it up.
     - Help a little less each time. It starts heavy, and gets lighter as the rain falls out.
   say: Down it goes. Now heave! You've made it rain.
@@ -163,7 +163,7 @@
     - After a shower or a heavy dew, carry your baby to a gate or rail about as high as your chest, with drops hanging underneath. If it has dried, trickle water along it.
     - Stand close enough for them to see one drop tremble.
     - Touch it with a fingertip and show them your wet finger.
-    - Move along to the next drop and hold still while they aim.
+    - Move along to the next drop and hold still while they aim. A swipe with the whole hand will do.
     - Finish by tapping the rail so that all the rest fall at once.
   say: There's a fat one. Touch... gone! It's on your finger.
   easier: Collect a drop yourself and put it on the back of their hand.
