@@ -146,7 +146,7 @@ async function browseAndBuild() {
 async function goThroughSettings() {
   await openTab('Settings');
   await tap('Location');
-  await see('December is summer');
+  await see(/December is summer/);
   for (const [row, words] of [
     ['Ava', 'Save for Ava'],
     ['Recently deleted', 'Nothing here'],

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { showToast } from '@/components/toast';
-import { type Access } from '@/device/access';
+import type { Access } from '@/device/access';
 import { askForLocation, findHemisphere, locationAccess } from '@/device/location';
 import { hemisphere } from './conditions';
 
