@@ -19,11 +19,11 @@
   steps:
     - Draw a happy, a sad and a cross face, pulling each one as you draw.
     - Tell a tiny story and act it out, such as "Teddy went for a walk, and his biscuit fell in a puddle".
-    - Ask your child to give teddy the face he needs.
+    - Make teddy sob, and then hold out the happy and sad faces for your child to give him one.
     - Put their choice into words, with a "because". Sad and cross can both be right.
-    - Try a friend arriving and a toy being snatched. After a hard one, ask what would help.
+    - Try a friend arriving and a toy being snatched. Offer the cross face too, and ask if teddy needs a cuddle or some help.
   say: Teddy's sad because his biscuit is all wet. What could we do?
-  easier: Use two faces, and make teddy sob or cheer as a clue.
+  easier: Pick the face yourself, and let them copy it and cuddle teddy.
   harder: Hold up a face first, and ask what might have happened.
   why: Linking a feeling to its cause helps your child make sense of their own, and one day tell you about it.
   learningAreas: [personal, communication]
@@ -91,7 +91,7 @@
     - Sing it with your hands on your knees. Mention that waiting is hard.
     - At the last word, say "My turn, please" and hold out a hand. If they hang on, do not take it. Sing once more and ask again, or try another day.
     - Play with it while you both sing, a little faster this time.
-    - Give it back the instant that they ask, and go round again.
+    - Give it back on the last word, or sooner if the wait is too much, and go round again.
   say: You waited for the whole song, and it came back.
   easier: Make your turns just one line long.
   harder: Bring in a third player, so the wait is two songs.
@@ -124,7 +124,7 @@
   steps:
     - Walk towards the shops, looking out for bright jackets, aprons and badges.
     - When you find a worker, stop somewhere out of the way and watch.
-    - Ask your child what is in that person's hands, and tell them the name of the job.
+    - Point to what is in that person's hands, name it together, and tell your child the name of the job.
     - Say how it helps the two of you, and offer a thank you if the moment is right.
     - After three, walk home doing their actions.
   say: She's cleaning the window, so we can see the cakes. What's she holding?
@@ -161,7 +161,7 @@
     - Let them choose something smart to put on, and pile the plate with pretend treats.
     - Knock at the first home and say "Eid Mubarak" (eed moo-BAH-rak), which wishes someone a blessed Eid.
     - Have the toy return the greeting, take a treat and come along to the next house.
-    - Make the last toy one who lives alone and has no feast. Ask what you could all do.
+    - Make the last toy one who lives alone and has no feast. Ask whether to give them a treat or invite them home, and do what your child picks.
   say: Eid Mubarak, Rabbit! We've brought you something.
   easier: They carry the plate and you do the greeting.
   harder: Talk about a day when your family dresses up or has visitors, and what is alike.
@@ -267,7 +267,7 @@
     - Offer the three choices, miming each, and give exactly the one that your child picks.
     - Show them how to hold up a flat hand and say "No, thank you".
     - Come in for a hug in slow motion. When the hand goes up, stop dead and smile.
-    - Swap, so they do the asking. Now and then turn down the hug and choose a wave.
+    - Swap, so they do the asking, with a word or open arms. Now and then turn down the hug and choose a wave.
     - Tell them that they can choose like this with anyone, and back them up when they do.
   say: You said no, so I stopped. Would you like a wave instead?
   easier: Offer two, and read their answer from their arms.
@@ -303,7 +303,7 @@
     - Say it in their way, with their wave or their laugh, and offer two names to pick from.
     - If your child is stuck, add where you see that person.
     - Once it is guessed, remember the last time you were all together.
-    - Slip in one of your child's own sayings, then ask them to do you.
+    - Slip in one of your child's own sayings, then start one of yours for them to finish.
   say: Who says, "Ooh, haven't you grown?"
   easier: Use only the people that they see every day.
   harder: Give no names to pick from, and ask what that person would say about a muddy dog.
@@ -334,7 +334,7 @@
   keywords: [messages, writing, words, letters]
   materials: [Paper, A chunky crayon]
   steps:
-    - Think of someone your child will see soon, and ask what they would like to tell them.
+    - Think of someone your child will see soon, and ask what they would like to tell them. If they are stuck, start them off with "I saw a..."
     - Sit side by side and write it in big letters, saying each word as it appears.
     - Keep their wording, mistakes and all.
     - Read it back, pointing as you go, and ask if there is more.
