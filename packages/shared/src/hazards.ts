@@ -21,7 +21,7 @@ export const HAZARD_DETAILS = {
     fromMonth: 0,
     name: 'Water',
     warning:
-      'Test the temperature, stay within arm’s reach and empty it afterwards. Hold hands near ponds.',
+      'Stay within arm’s reach. Test the temperature of any water you run, and empty it afterwards. Hold hands near ponds and streams.',
   },
   windows: {
     fromMonth: 0,

@@ -15,7 +15,7 @@ async function family() {
   return { phone, childId: (await phone.addChild()).id as string };
 }
 
-test('deleting an account leaves no row or file of it', async () => {
+test('deleting an account leaves no file of it, and no row but its bare id', async () => {
   const { phone, childId } = await family();
   const { id, authId } = await accepted(phone.get('/api/v1/me'));
   await phone.addFile(childId, 'photo', await makePhoto(1));
@@ -32,7 +32,8 @@ test('deleting an account leaves no row or file of it', async () => {
   }
   expect(await traces()).toEqual([8, 3]);
   await accepted(phone.call('DELETE', '/api/v1/account'));
-  expect(await traces()).toEqual([0, 0]);
+  expect(await traces()).toEqual([1, 0]);
+  expect(await server.db.select().from(tables.formerAccounts)).toEqual([{ id, successorId: null }]);
 });
 
 test('a deleted memory and its media go after 30 days, unless another memory holds the file', async () => {

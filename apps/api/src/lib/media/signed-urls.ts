@@ -6,7 +6,7 @@ import type { Storage } from '../services';
 import { isSigned, sign } from '../signing';
 import type { MediaAddress } from './serve';
 
-export const URL_SECONDS = 15 * 60;
+const URL_SECONDS = 15 * 60;
 
 /** Keys that the account doesn't hold are left out. */
 export async function signMediaUrls(
