@@ -94,7 +94,7 @@
     - Be a hungry chick, and have them fly out and bring you one caterpillar at a time.
     - Lay the catches in a row, in the order that they come.
     - Look along it together. Which colour was eaten first, and which is still out there?
-    - Ask what colour they would be if they were a caterpillar, then search until all ten are back. Let them scatter a batch for you.
+    - Ask them to point to the colour that hides best, then search until all ten are back. Let them scatter a batch for you.
   say: Cheep, more please! Why are the green ones so hard to find?
   easier: Use longer pieces, in a patch that they can reach from sitting.
   harder: Let them choose a place where the bright ones would be the hidden ones.
@@ -128,9 +128,9 @@
   steps:
     - Agree three touches on a forearm. Fur is a long stroke, feathers a flutter and scales a row of small presses.
     - Hold out your arm and say rabbit. Wait for the touch, and name what you feel.
-    - Go on with a robin, a goldfish, a bear and a snake.
+    - Go on with a robin, a goldfish, a bear and a snake. If they do not know, tell them the coat and do the touch together.
     - Try a surprise, such as a penguin, which has feathers although it swims.
-    - Now give them a touch, and let them think of any animal that wears it.
+    - Now give them a touch, and name two animals for them to choose from. Is that a cat or a duck?
   say: I can feel scales. Who else has those?
   easier: Stick to fur and feathers, with animals that they have met.
   harder: Invent touches for a hedgehog, a snail and a person.
@@ -195,9 +195,9 @@
   seasons: [winter]
   interestTags: [animals, nature]
   keywords: [bird feeder, seeds, winter]
-  materials: [A soft apple cored beforehand, A spoonful of plain sunflower seeds, A piece of string, A short twig]
+  materials: [A soft apple, A corer or knife for the adult, A spoonful of plain sunflower seeds, A piece of string, A short twig]
   steps:
-    - Tie the string round the middle of the twig, and let your child feed the free end up through the apple.
+    - Core the apple yourself. Tie the string round the middle of the twig, and let your child feed the free end up through the apple.
     - Prick the skin here and there with your thumbnail.
     - They push a seed halfway into each spot, pointed end first.
     - Choose a branch together that you can see from home or often walk past, and tie it on.
@@ -270,10 +270,10 @@
   steps:
     - Ask your child to be a hen, and count the legs touching the floor.
     - Ask for a cat, and let them find two more.
-    - Now a beetle, which has six. Wait for them to realise that they need some of yours.
-    - Lend exactly as many as they ask for, and hold the pose while they count to check.
+    - Now a beetle, which has six. Count their four together, and wonder where more could come from. Offer yours if they are stuck.
+    - Lend one at a time, counting them all together, until your child says that there are enough.
     - Make a spider with all eight. Then ask for a worm.
-  say: You've got four, and a beetle needs six. How many shall I lend you?
+  say: You've got four, and a beetle needs six. Shall I lend you another?
   easier: Use fingers on a table for the legs, and count them together.
   harder: Find a different way to make four, with some from each of you.
   why: Running out of legs gives your child a real reason to work out how many more.

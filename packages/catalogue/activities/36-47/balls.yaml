@@ -56,8 +56,8 @@
     - Let your child scrunch the paper into a loose ball the size of their fist or bigger.
     - Lay the tub on its side at one end of the table, with two books as side walls.
     - Chins low and hands behind backs, take turns to give one puff.
-    - When the ball goes wide, ask where they need to blow from now.
-    - Count how many puffs your team needs for a goal, and try for fewer.
+    - When the ball goes wide, help them move round until it is between their mouth and the goal.
+    - Count the puffs aloud as your team scores, and try for fewer.
   say: You moved it without touching it! Big puff or little puff?
   easier: Start right by the goal mouth.
   harder: Lay the third book in midfield to steer round.
@@ -162,9 +162,9 @@
   steps:
     - Roll and tape two paper sticks, and let your child squash a big paper ball. Tape that too, so that it stays round.
     - Agree the one rule, that the tip of the stick stays below the knee.
-    - Show little taps that keep the ball close, using both sides of the stick.
+    - Show little taps that keep the ball close, then do a few with your hands over theirs.
     - Let them take it across the room and score between the chair legs.
-    - Join in, passing to each other three times before each shot.
+    - Join in, tapping the ball gently to their feet and letting it stop before each shot.
   say: Tap, tap, keep it near. Now shoot!
   easier: Push the ball along with the stick touching it all the way.
   harder: Score from behind the chair, which means steering round it first.
@@ -232,8 +232,8 @@
   steps:
     - Let your child squeeze all four balls and pick the one they think will bounce best.
     - Stand on a hard floor as the measuring post.
-    - They drop each from their own chin height and touch the place on your leg that it reached.
-    - Line the balls up from bounciest to floppiest.
+    - They drop each from their own chin height. Watch together, and help them find the place on your leg that it reached.
+    - Line the balls up together from bounciest to floppiest, dropping two at once to settle any doubt.
     - Test the winner again on the folded towel.
   say: That one came up to my knee. Will the socks beat it?
   easier: Sort them into just bounces and does not bounce.

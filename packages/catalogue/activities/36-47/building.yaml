@@ -195,7 +195,7 @@
   materials: [Six or more empty boxes and tubs, A towel folded into a long strip, A small toy figure]
   steps:
     - Lay down the towel as your road, and let your child choose a box to be home.
-    - Ask what is next door, and what is across the way.
+    - Ask what is next door, and what is across the way. Give a clue or two choices if they cannot picture it.
     - Walk the figure along a trip that you often make, adding each place as you come to it.
     - Talk about who lives or works in each, and whether it should be tall or low.
     - Next time that you are out, look for one thing that you forgot.
@@ -302,7 +302,7 @@
   steps:
     - Have your child sit on a real chair and notice which parts of it are touching them.
     - Let them try teddy's bottom on several boxes to find a seat.
-    - Ask what will stop him from tipping backwards. Stick torn lengths of tape along the table edge, ready for use.
+    - Ask what will stop him from tipping backwards. Hold the piece that they choose in place, and hand them torn lengths of tape.
     - Sit him in it, hands off, for a count of ten.
     - Give teddy's honest review, with one thing that he loves and one that he would change.
   say: What does a chair need to have? Let's see if it holds him.

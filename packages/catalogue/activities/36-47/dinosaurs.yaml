@@ -19,7 +19,7 @@
   steps:
     - Put the toy in a clear space as the baby. Your child stands guard with a finger at each side of their forehead.
     - Circle slowly, two steps away, as a rather cowardly T. rex.
-    - They shuffle sideways to keep between you and the baby.
+    - Show them a sideways shuffle, and remind them to keep between you and the baby.
     - Whenever the horns point at you, whimper and back off. Then try the other way round.
     - Slink away beaten, and let them check that the baby is all right.
   say: I'll just sneak round here. Oh no, those horns again!
@@ -89,7 +89,7 @@
   steps:
     - Stand the cup on bare ground, or on an old tray if you have no garden. Let your child pack soil round it, up to the rim.
     - They drag a finger down the side to make a valley for the lava.
-    - Ask where it will flow, and have them stand the dinosaurs where they think is out of its way.
+    - Ask them to point to where it will flow, and to stand the dinosaurs somewhere safe. Any guess will do.
     - Put the bicarbonate and washing-up liquid in the cup. They pour in the vinegar at arm's length.
     - See who stayed dry, and talk about why the froth went where it did.
   say: It's rumbling! Where should they stand? Which way will it run?

@@ -21,7 +21,7 @@
     - Say "Stop", and curl up with your hands tucked in.
     - Take three slow breaths inside your shells.
     - Poke your heads out and tell the rabbit. Offer words to copy, such as "That's mine. Give it back, please."
-    - Let your child invent the next annoying thing. Later on, let them catch you using your shell for real.
+    - Let your child pick the next bother, such as a noisy crow or a pushy frog. Later on, let them catch you using your shell for real.
   say: Stop. Tuck in. Breathe. Now, what shall we say?
   easier: Cross your arms and drop your chins, and take one breath.
   harder: Use something that really happened this week as the bother.
@@ -125,8 +125,8 @@
   steps:
     - Explain that at New Year, many Chinese and Vietnamese children are given money in a red packet, for luck.
     - Fold a quarter of one sheet in half for your child to crayon red. Help them glue its two short sides shut to make a pocket.
-    - Ask who it is for, and what good thing they hope that person has this year.
-    - They draw the wish on a piece of the other sheet and slide it in.
+    - Ask who it is for, and what to wish them this year. Offer two ideas, such as lots of cake or lots of hugs.
+    - They draw the wish on a piece of the other sheet and slide it in. Any marks will do.
     - Practise giving and taking it with two hands, and a "Happy New Year".
   say: Red is for good luck. What do you wish for Nana?
   easier: Colour a used envelope, and blow the wish inside.
@@ -161,8 +161,8 @@
     - Stand a few paces apart and say something true about yourself, like "I love peas".
     - If it is true of your child too, both take a step in.
     - If not, they tell you theirs, and you bow to each other.
-    - Take turns, covering hair, skin and eyes as well as likes and fears. Use plain, friendly words.
-    - When you meet, think of one thing they share with a friend, and one that they do not.
+    - For their turns, ask a question, such as what they love to eat. Cover hair, skin and eyes too, in plain, friendly words.
+    - When you meet, name a friend, and tell them one thing that they share and one that they do not.
   say: My hair's straight and yours is curly. Different! We both hate wet socks. Same!
   easier: Sit face to face and compare only what you can see.
   harder: Try to find things that every person in the world would step for.
@@ -302,10 +302,10 @@
     - With a sock on each hand, stage a tug of war over the toy. Freeze, and ask for help.
     - Give your child the toy to hold while they ask each sock what happened.
     - Help them say the problem in one go, such as "You both want it".
-    - Act out any fix that they offer, even a poor one, and have each sock say how it feels.
+    - Ask for a fix, or offer two, such as taking turns or finding another toy. Act it out, and have each sock say how it feels.
     - Keep going until both are content.
   say: Stripy likes that idea, but Spotty doesn't. What else could we try?
-  easier: Suggest two fixes, and let them pick one to try.
+  easier: Let them hand the toy to each sock in turn, while you count to five.
   harder: Make it a quarrel that turns cannot solve, such as one wanting noise and the other quiet.
   why: It is far easier to be fair about somebody else's quarrel, and the steps are the same ones your child will need for their own.
   learningAreas: [personal, communication]

@@ -20,7 +20,7 @@
     - Stand the tin on newspaper and fill it two fingers deep with flour. Let your child smooth the moon.
     - They hold a potato just above it, let go and lift it out carefully.
     - Look at the dip and its raised rim, and call it a crater.
-    - Ask how they could make a bigger one, and try each idea.
+    - Ask how to make a bigger one. Offer a bigger rock or a higher drop, and try both.
     - Shut your eyes while they make one more, then guess which rock did it. Keep the flour for play dough.
   say: What a deep one! What did you do differently?
   easier: Press the potatoes in rather than dropping them.
@@ -92,7 +92,7 @@
     - Explain the radio rule. Only one can talk at a time, and you say over when you have finished.
     - Speak into your fist. Ask what they had for breakfast up there, and wait for their over. If they forget, ask "Is that over?"
     - Crackle now and then, and ask them to say it again or tell you more.
-    - Report a small problem, such as moon mice in the sandwiches, and ask what they plan to do.
+    - Report a small problem, such as moon mice in the sandwiches, and ask what to do. If they are stuck, should you feed them or shoo them?
   say: Earth to Moon Base. What have you found up there? Over.
   easier: Ask things that can be answered with one beep for yes and two for no.
   harder: Have them describe a real thing beside them until Earth can guess it.
@@ -126,8 +126,8 @@
     - On a clear evening with the moon up, find a pavement where it is off to one side, and stand level with a lamp post.
     - Say goodbye to both, and walk twenty steps hand in hand.
     - Ask where the lamp post is now, and where the moon is.
-    - Let your child think of ways to trick it, such as stopping suddenly or hiding it behind a chimney.
-    - Hear their explanation first. Then offer that it is so far away that our steps make no difference.
+    - Try to trick it. Let your child choose between stopping suddenly and hiding it behind a chimney.
+    - Hear their idea first, if they have one. Then offer that it is so far away that our steps make no difference.
   say: We left the lamp post behind. Why is the moon still beside us?
   easier: Stand still together, and play at hiding the moon behind a hand and finding it again.
   harder: Test a faraway tower or hill too, and see if it keeps up for a while.
@@ -196,11 +196,11 @@
   steps:
     - Fly in single file to a doorway and test the ground with one toe.
     - Announce that this is the sticky planet, and cross it peeling up each foot.
-    - At the next doorway or corner, ask your child what kind of planet it is.
-    - Do as they say, and ask how people there manage to sleep or say hello.
+    - At the next doorway or corner, ask your child what kind of planet it is. If they are stuck, offer bouncy or freezing.
+    - Do as they say, and try sleeping or saying hello in that way.
     - After three or four, fly home through them all, remembering how each one works.
   say: You test this one, captain. What's it like here?
-  easier: Offer a pair to choose from, such as bouncy or freezing.
+  easier: Name each planet yourself, and let them copy your walk.
   harder: Crash two planets together, so that both rules hold at once.
   why: Your child starts from one made-up fact and works out what else would follow.
   learningAreas: [arts, communication]
@@ -267,8 +267,8 @@
     - Lay a pretend meal on the floor, and explain that nothing stays put on a space station.
     - Lift the spoon and let it tumble slowly away in your hand, until your child catches it.
     - Meanwhile, start the cup drifting. Soon their hands will be full.
-    - Ask how else things could be kept still. Anything tucked in a sock, pocket or cushion gap stays.
-    - Float teddy last, and leave the tea towel handy for them to think of strapping him in.
+    - Tuck the spoon in your sock to show that it stays. Ask where the rest could go, such as a pocket or under a cushion.
+    - Float teddy last, and offer the tea towel. Help them to tuck him down with it.
   say: There goes your cup! You've no hands left. What now?
   easier: Drift one thing at a time, for catching and handing back.
   harder: Rule that each object needs a different way of being held.

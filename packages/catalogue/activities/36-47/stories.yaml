@@ -20,8 +20,8 @@
     - Choose a story that your child knows well, with a journey in it, such as Little Red Riding Hood.
     - Have your child draw a long, wiggly road from the left side to the right.
     - Ask where it all begins, and let them mark that at the start. A blob can be a cottage.
-    - Add three more stops, asking each time what happened next.
-    - Let their fingers walk the road and tell it, with you starting each part and doing one of the voices.
+    - Add three more stops, asking each time what happened next. Offer two choices if they have forgotten.
+    - Let their fingers walk the road while you tell it. Pause at each stop for them to fill in a word or a line.
   say: She's got to the wood. Who does she meet here?
   easier: Sketch the stops yourself as they name them.
   harder: Add a side turning, and make up what would have happened down there.
@@ -54,11 +54,11 @@
   steps:
     - Tell the three bears quickly, up to where Goldilocks runs away.
     - Turn into her, and say you have a bad feeling in your tummy. You cannot think why the bears were cross.
-    - Let your child tell you what you did. Offer a weak excuse or two.
-    - Ask how you could put it right, and mime whatever they suggest.
+    - Own up to one thing at a time, such as eating the porridge, and ask if that was all right. Offer a weak excuse or two.
+    - Ask how to put it right. Should you mend the chair, or make more porridge? Mime whatever they choose.
     - Have them be Baby Bear when you knock, and decide whether you are forgiven.
-  say: But the door was open! Why shouldn't I have gone in?
-  easier: Own up to each thing, and ask if it was kind or not.
+  say: But the door was open! Was it all right to go in?
+  easier: Stick to the broken chair, and mend it together in mime.
   harder: Ask what you should do next time you are lost and hungry.
   why: Going back over a story to judge it takes your child beyond what happened, to why it mattered.
   learningAreas: [literacy, personal]
@@ -88,9 +88,9 @@
   materials: [A sheet of paper, Crayons]
   steps:
     - Fold the paper in half, and show your child the cover, the inside and the back.
-    - They draw themselves on the front and write their name in whatever way they can.
-    - Inside, one page is for when they were a baby, and the other is for now.
-    - On the back goes something that they want to do when they are big.
+    - They draw themselves on the front and make a mark for their name. A blob and a squiggle will do.
+    - Inside, one page is for when they were a baby, and the other is for now. Tell them a baby memory to draw.
+    - On the back goes something that they want to do when they are big. Suggest two things if they cannot think.
     - Write one sentence of theirs on each page. Shelve it with the other books, and read it at bedtime.
   say: This one is written and drawn by... you!
   easier: Make a page a day, and let them choose between two sentences.
@@ -122,7 +122,7 @@
   keywords: [storytelling, acting]
   materials: [Paper, A pencil]
   steps:
-    - Ask for a story, as short as they like. If none comes, ask who it is about and what they did.
+    - Ask for a story, as short as they like. If none comes, offer choices. Is it about a dog or a tiger? Did it fly or fall over?
     - Take it down word for word, without steering or tidying it.
     - Underline everyone in it, and let your child choose which part to play.
     - Call a patch of floor the stage. Read one line at a time, and stop while it is acted.
@@ -159,8 +159,8 @@
   steps:
     - While your child is elsewhere, arrange the things into an odd little scene.
     - Discover it together. Before anything is touched, say all that you can see.
-    - Wonder what teddy was trying to do, and wait for a theory.
-    - Point out anything that it leaves unexplained, like the sock.
+    - Wonder what teddy was trying to do, and wait for a theory. If none comes, ask whether he was cooking or rowing a boat.
+    - Wonder about anything left over, like the sock, and take turns to guess.
     - Tell the whole story back. Have teddy nod, or whisper one more detail. Then shut your eyes while your child lays a scene for you.
   say: So he was rowing to the shops. But why just one sock?
   easier: Set up something plain, such as teddy asleep beside an empty pan.
@@ -194,7 +194,7 @@
   steps:
     - Hide a vegetable behind each toy. Tell how a traveller asked for food, and every villager said they had none.
     - Give your child the pan and the stone, and have them stir and boast about stone soup.
-    - Bring a curious toy over. Prompt the traveller to taste, and sigh that it only needs a little something.
+    - Bring a curious toy over. Have the traveller taste, and whisper a line to copy, such as "It just needs a carrot."
     - The toy fetches its vegetable. Let your child work the trick on the other two.
     - Serve everybody, then ask whether the stone was really magic.
   say: It's good, but do you know what would make it even better?
@@ -230,7 +230,7 @@
   steps:
     - Tear the paper into a cloud. Hold it over your own head and tell your child what you are thinking.
     - Open the book, and put it above the main character. Look at their face, and speak their thought.
-    - Hand over the bubble for the next page.
+    - Hand over the bubble for the next page. If they are stuck, offer two thoughts to pick from, such as "I'm scared" or "Yum!"
     - Try it on someone who never gets a line, like the cat in the corner.
     - Find a page where two characters are thinking quite different things.
   say: She's smiling, but he isn't. What's in his bubble?
