@@ -89,7 +89,7 @@
   materials: [About eight boxes and tubes or large blocks, Paper, A pencil]
   steps:
     - Set the pieces where they can be seen but not yet touched, and order a castle or a fire station.
-    - Your child draws it, using only shapes that they have got.
+    - Ask which piece goes at the bottom, and draw its shape yourself. Your child adds the others, one at a time. Wobbly shapes will do.
     - Go over the plan together and count out the pieces that it calls for.
     - They build, ticking off each part on the drawing.
     - If something will not balance, they change the building and then put the plan right to match.
@@ -159,10 +159,10 @@
   keywords: [pulley, lifting, machines]
   materials: [A broom, About a metre and a half of string, A small plastic bucket, Three small soft toys, A kitchen-roll tube]
   steps:
-    - Tie the string to the bucket. Stand two chairs facing each other, with room for the bucket between the seats.
+    - Tie the string to the bucket. Stand two chairs facing each other, with just room for the bucket between the seats. Check that the broom reaches well past both backs.
     - Have your child help to lay the broom across the chair backs. From now on, your job is to hold it there.
     - They load the toys. Ask how they could build a lift that goes up when the string is pulled down.
-    - Let them try things until the string goes over the broom.
+    - Let them try things. If they are stuck, tap the broom and help to pass the string over it.
     - They sit and haul hand over hand, stopping level with a seat to let everyone off. Then ask for a smooth trip down.
   say: Your hands are going down. Which way is the bucket going?
   easier: Set it all up, and tie a fat knot in the end to grip.

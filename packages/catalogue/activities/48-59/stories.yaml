@@ -19,11 +19,11 @@
   steps:
     - Ask your child for a hero, and send that hero out to buy some bread.
     - Turn your thumb down and add a mishap, beginning with "Unluckily".
-    - They put a thumb up and answer with "Luckily".
+    - They put a thumb up and answer with "Luckily". Do the first rescue yourself, and offer two to pick from whenever they are stuck.
     - Make your next mishap grow out of their rescue.
     - After five or so each, let luck win. Check whether anybody remembered the bread.
   say: Unluckily, the bridge was made of custard. Luckily...
-  easier: Use "Oh no" and "Phew", and offer an idea when they are stuck.
+  easier: Tell both parts yourself, while they work the thumbs and say "Oh no" and "Phew".
   harder: Trade thumbs, so they have to invent the trouble.
   why: Each turn must fit the one before, so your child listens closely and learns how plots work.
   learningAreas: [communication, literacy]
@@ -89,7 +89,7 @@
   steps:
     - Begin a tale that you both know, and let your child help it along.
     - At the turning point, stop. Suppose the beanstalk grew sideways, or the slipper fitted the cat.
-    - Ask what would happen straight after that.
+    - Ask what would happen straight after that. If they are stuck, give two ideas to choose from.
     - Say their idea back in a storybook voice, and ask what it leads to.
     - Agree on a last line, and give the new story a title.
   say: But this time, the bears were still at home. So what happened?
