@@ -96,7 +96,7 @@
     - Stroke it from head to tail together, and give it a low, sleepy rumble.
   say: It's got a head. It's got a tail. What about some feet?
   easier: Build all but the head, and tap the place where that goes.
-  harder: Have the dinosaur ask to face the other way, so that the head and tail must be moved.
+  harder: Have the dinosaur ask for its head or a foot by name, for them to pick from the pile.
   why: Your child sees that plain things, put side by side, can add up to a creature.
   learningAreas: [arts, communication]
   goals: [creating, listening]
@@ -167,7 +167,7 @@
     - Let them rub the face away to send the giant back to sleep, and start snoring again.
   say: Mmm, mmm! He needs a mouth. Dig, dig. HELLO, and thank you!
   easier: Make the face yourself, and leave only the nose for them to pat on.
-  harder: Ask what else the giant needs, and let them feel their own head for ideas.
+  harder: Touch their ears and say that the giant wants some too. Leave the making to them.
   why: Your child finds that a hole or a lump can stand for something else, which is how making models begins.
   learningAreas: [arts, physical]
   goals: [creating, imagining, fine-motor]

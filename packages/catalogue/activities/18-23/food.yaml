@@ -54,7 +54,7 @@
   materials: [Three spoonfuls of porridge oats, Six spoonfuls of whole milk, Some mashed banana, Three plastic cups, A tub with a lid, A spoon]
   steps:
     - Put the oats, milk and banana in separate cups, and sit your child at the table with the tub.
-    - Ask for the oats to go in, and wait while they find the right cup.
+    - Name what is in each cup, then ask for the oats. Wait, tap the cup if they are unsure, and steady it as they tip.
     - Do the same for the milk and then the banana.
     - Hold the tub while they stir, and press the lid on together.
     - Carry it to the fridge and say goodnight. In the morning, remind them who made it as they eat.
@@ -198,7 +198,7 @@
   steps:
     - Carry your child on your hip, and stand a long step back from the stall, so that nothing is in their reach. Greet the seller together. You needn't buy anything.
     - Mention a fruit that they ate lately, and wonder if it is here.
-    - Move along slowly until they spot it, then greet it by name.
+    - Stop in front of it and wait for a look or a point. Show them if they miss it, then greet it by name.
     - Let them point at anything else. Say hello to that too, and ask the seller for any name that you do not know.
     - Say goodbye to each one on the way back, leaving gaps for them to fill.
   say: You had one of those at breakfast. Hello, bananas!

@@ -162,7 +162,7 @@
     - Step away again. This time press your palms together and say "Namaste", as many people in India do.
     - On the third meeting, bow and say "Konnichiwa", as people do in Japan.
     - Swap in any greeting that your own family or neighbours use.
-    - Now arrive with your hands by your sides, and copy whichever one your child offers.
+    - Now arrive and wait. Copy any greeting that your child offers, even a wave, or start their favourite again.
   say: Oh, it's you! Namaste! How shall we say hello this time?
   easier: Keep to one, and let the action do without the word.
   harder: Say just the word and see if they remember the movement.

@@ -236,7 +236,7 @@
     - Hold the pot yourself. Brush your flat palm to and fro over the top of the plant, then sniff it.
     - Guide one of their open hands over the leaves in the same way.
     - Put the pot out of reach, sniff that hand and be astonished.
-    - Let them sniff one hand and then the other, and offer you the one that smells.
+    - Lift that hand to their nose, with a loud sniff of your own to copy. Then try the other hand, which smells of nothing.
   say: Stroke, stroke, stroke. Now you've got a minty hand!
   easier: Stroke the plant yourself, and offer your palm to sniff.
   harder: Rub just one of your own hands on the plant in secret, and ask which one it was.

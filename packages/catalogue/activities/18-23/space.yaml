@@ -19,11 +19,11 @@
   steps:
     - Draw the curtains, turn the lights low and sit together. Say that it is night, and that your child is the moon, high in the sky. The torch is their moonbeam.
     - Let your child wave the beam about until they notice that the bright spot obeys them.
-    - Ask the moon to shine on your feet, and wait for the light to arrive.
-    - Ask for things further off, one at a time, such as the door or the sofa.
+    - Ask the moon to shine on your feet. Wait, then steer their elbow until the light arrives.
+    - Ask for things further off, one at a time, such as the door or the sofa. A look the right way is enough, and you help with the aim.
     - Then stop asking, and name whatever they choose to shine on.
   say: Moon, moon, shine on the door. There it is!
-  easier: Steer their elbow, and stick to things close enough to touch.
+  easier: Hold the torch yourself, and light up whatever they point to.
   harder: Ask by use, such as something that we sit on.
   why: The beam works like a long pointing finger, letting your child show how many words they understand.
   learningAreas: [communication, physical]
@@ -92,7 +92,7 @@
     - Hold the torch together and creep nearer, until the moon is smaller than their hand.
     - Let them cover it with a palm, and say little in a little voice.
     - Draw back until it is too wide for both their hands, and say big.
-    - Ask for a big moon or a little one, and let them work out which way to go.
+    - Ask whether they want a big moon or a little one, and walk the torch there together. Let them lead once they know the way.
   say: Little, little moon. Back we come. Now it's big!
   easier: Sit by the wall and move the torch yourself, while they show each size with their hands.
   harder: Hold a hand on the wall and ask for a moon that just fits it.

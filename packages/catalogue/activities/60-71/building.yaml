@@ -125,8 +125,8 @@
   steps:
     - Lay one brick flat on the table. This is the building when it was one year old.
     - Beside it, make an L from three bricks, and then a bigger L from five.
-    - Ask your child what happens to it on every birthday, and where the new bricks go.
-    - They tell you how many to deliver for age four. Hand over exactly that number.
+    - Ask your child what happens on every birthday. If they are unsure, touch the new brick at the end of each arm.
+    - Count the biggest together, and have them guess how many to deliver for age four. Hand over exactly that number.
     - Let them build it, and send for more or return the spares.
   say: What's the same each time, and what's new? How many shall I bring?
   easier: Grow a plain tower by one brick a year.
@@ -160,11 +160,11 @@
   steps:
     - Have your child ask you, or someone else, what keeps going wrong. Offer something real, like odd socks or pencils that roll away.
     - They watch the trouble happen and ask a question or two about it.
-    - Get two different ideas out of them before they choose one to make.
+    - Ask for their idea and add one of your own, or offer two. They choose which to make.
     - Help only by holding things while they cut and stick.
     - Try the invention straight away, and tell the inventor how well it does the job.
   say: My problem is that I can never find my pencil. What do you need to know?
-  easier: Name the thing needed, such as a holder, and leave its design to them.
+  easier: Start from one box or tube, and ask how it could be made into a holder.
   harder: Ask for a second model that improves on the first, with a name and a price label.
   why: Starting from another person's difficulty turns making into an act of kindness.
   learningAreas: [personal, arts]

@@ -19,7 +19,7 @@
   steps:
     - Sketch a sea shell, a stegosaurus, a T. rex and a mammoth, or just write their names. Unseen, stack them in that order from the floor up, with a towel over each.
     - Explain that mud settles on older mud, like clothes in a washing basket, and slowly turns to rock.
-    - Your child peels back one layer at a time, laying the finds in a line.
+    - Your child peels back one layer at a time, laying the finds in a line as you name them.
     - Ask which is oldest and how they can tell. Could stegosaurus ever have met T. rex?
     - Let them bury a history of their own for you to read.
   say: This one was underneath. So did it get there before or after?
@@ -90,9 +90,9 @@
   steps:
     - Write big, red, wet and six on four slips, and leg, neck, fin and chin on four more. Write o-saurus on another.
     - Tell your child that dinosaur names are descriptions, and that triceratops means three-horned face.
-    - Lay the two sets of four face down. They turn over one from each, and sound them out.
+    - Lay the two sets of four face down. They turn over one from each. Sound them out together, giving any sound that they do not know.
     - Push the slips together and announce the discovery of the Wet-chin-o-saurus.
-    - They draw it so that it deserves its name, and copy the name underneath.
+    - They draw it so that it deserves its name, and copy the two short words underneath.
   say: Say the sounds, then squash them together. What must that one look like?
   easier: You say the sounds one by one, and they call out the word.
   harder: Give them the spare slip to write a describing word of their own.

@@ -125,7 +125,7 @@
   steps:
     - Lift three foods from an invisible basket, two that go together and one that doesn't.
     - Give the chef a moment to think, and let them add one thing from the cupboard.
-    - Have them show and tell each stage, as if to an audience.
+    - Have them show and tell each stage. If they stall, offer a choice, such as chop it or mash it.
     - Ask a learner's questions. Do I peel it first? How will I know that it's done?
     - Taste the dish, ask its name and then face a basket of their choosing.
   say: A potato, some cheese and a strawberry. What will you do first, chef?

@@ -17,7 +17,7 @@
   keywords: [hopping, playground game, numerals]
   materials: [Chunky chalk, A rolled sock]
   steps:
-    - On paving away from traffic, draw ten squares, single and double by turns. Your child writes the numbers.
+    - On paving away from traffic, draw ten squares, single and double by turns. Your child writes the numbers that they know, and you do the rest.
     - Practise going up and back, with one foot in the singles and two in the doubles.
     - They throw the sock on to square one, and hop the course without landing there. They may change legs whenever one tires.
     - On the way back they stop beside it and pick it up, with both feet down if they need.
@@ -162,9 +162,9 @@
   steps:
     - Lay the socks a few steps apart, from your child's left to their right. They mark the front, middle and back of a train.
     - Say that the passenger is "sss". Call "sun", and your child runs to the front. Call "bus", and they run to the back.
-    - Mix up sock, mouse, soup and yes. Let them say each word slowly before they set off.
-    - Bring in the middle with messy, biscuit and whistle. Go by ear and ignore the spelling.
-    - Change the passenger to "mmm", with moon, drum, lemon, hammer and jam. Then they call words for you.
+    - Mix up sock, mouse, soup and yes. Say each word slowly together, stretching the hiss, before they set off.
+    - Once that is easy, bring in the middle with messy and whistle. Run the first one together, and go by ear, not spelling.
+    - Change the passenger to "mmm", with moon, drum, lemon, hammer and jam. Then they pick one of the words for you to run.
   say: Mouuusss. Did the hiss come first or last? Off you go!
   easier: Use only the front and the back, and let them point.
   harder: Slip in a word with no passenger, or one like "mum" that needs two stops.
@@ -267,13 +267,13 @@
   keywords: [reading, words, phonics]
   materials: [Slips of paper, A pencil, A bowl]
   steps:
-    - Print hop, sit, dig, nod, jog and nap on slips, and fold them into the bowl.
-    - Your child takes one and sounds it out under their breath, while you block your ears.
+    - Print hop, sit, dig, nod, jog and nap on slips. Sound out and act each one together, then fold them into the bowl.
+    - Your child takes one and sounds it out under their breath, while you block your ears. If they are stuck, they show you the slip and you whisper its sounds.
     - They do what it says until you guess.
     - Check the slip together, running a finger under the letters.
     - On your turn, do the wrong thing once, and let them read it and catch you out.
   say: Don't tell me! Just show me what it says.
-  easier: Use three slips and whisper the sounds with them.
+  easier: Use three slips, each with a little picture beside the word.
   harder: Write longer orders, like "pat a leg", or have them write some for you.
   why: The action shows that your child has understood the word as well as sounded it out.
   learningAreas: [literacy, physical]

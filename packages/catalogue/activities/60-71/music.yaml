@@ -91,10 +91,10 @@
     - Take the last line, "ding, dang, dong", and have your child repeat it while pulling a pretend bell rope.
     - When they are steady, sing the tune very softly over the top.
     - If they drift on to your part, join the bells for a moment and then slip away again.
-    - Swap parts, and end together on one long dong.
+    - Sing it through once more, and end together on one long dong.
   say: You're the bells. Keep ringing, whatever I do!
   easier: They speak or pat the bell part in time.
-  harder: Sing it as a round, coming in two lines after they start.
+  harder: Swap parts, so that they keep the tune going over your soft bells.
   why: Keeping a part going against another takes firm attention, and the reward is your child's first harmony.
   learningAreas: [arts, communication]
   goals: [imagining, listening]
