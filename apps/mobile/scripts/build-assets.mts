@@ -16,13 +16,20 @@ async function emojiInSource(): Promise<string[]> {
   return [...new Set(texts.join().match(/\p{Extended_Pictographic}\uFE0F?/gu))].sort();
 }
 
+/** One curly quote would make an engine decode and hold the whole text at two bytes a letter. */
+const asciiJson = (value: unknown) =>
+  JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
 await mkdir(output(''), { recursive: true });
 const catalogue = buildCatalogue({ skipInvalid: process.argv.includes('--skip-invalid') });
 const pictures = { ...picturesFor(await emojiInSource()), mark: await readFile(markFile, 'utf8') };
 const mark = sharp(markFile, { density: 620 }).resize(1024);
 
 await Promise.all([
-  writeFile(output('activities.catalogue'), JSON.stringify(catalogue)),
+  writeFile(output('activities.catalogue'), asciiJson(catalogue)),
   writeFile(output('pictures.json'), JSON.stringify(pictures)),
   mark.clone().toFile(output('mark.png')),
   mark.clone().flatten({ background: '#FFF3DC' }).toFile(output('icon.png')),

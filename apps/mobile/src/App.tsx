@@ -24,12 +24,15 @@ function Content() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const ready = (fontsLoaded || fontError !== null) && state.status !== 'starting';
 
-  useEffect(() => void resumeSession(), []);
+  useEffect(() => {
+    void resumeSession();
+    // Read while the database opens, when there is nothing to draw.
+    void loadCatalogue();
+  }, []);
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();
-    // The first screen needs neither of these, so they wait until that is up.
-    void loadCatalogue();
+    // The first screen needs no offline copy, so that waits until it is up.
     keepOfflineCopy();
   }, [ready]);
 

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tintOf, type Tone } from '@/theme/tokens';
-import { usePalette } from '@/theme/useTheme';
+import { useFills } from '@/theme/useTheme';
 import { Picture } from './Picture';
 import { Text } from './Text';
 
 export function Badge({ label, picture, tone }: { label: string; picture?: string; tone?: Tone }) {
-  const backgroundColor = usePalette()[tone ? tintOf(tone) : 'ground'];
+  const fill = useFills()[tone ? tintOf(tone) : 'ground'];
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <View style={[styles.badge, fill]}>
       {picture && <Picture name={picture} size={15} />}
       <Text variant="tag" colour={tone ?? 'muted'}>
         {label}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalogueState } from '@/data/catalogue';
 import { SvgPicture } from '@/device/SvgPicture';
 import { tintOf, type Tone } from '@/theme/tokens';
-import { usePalette } from '@/theme/useTheme';
+import { useFills } from '@/theme/useTheme';
 import appPictures from '../../assets/generated/pictures.json';
 
 interface PictureProps {
@@ -29,10 +29,10 @@ export function PictureTile({
   tone = 'sky',
   round,
 }: PictureProps & { tone?: Tone; round?: boolean }) {
-  const backgroundColor = usePalette()[tintOf(tone)];
+  const fill = useFills()[tintOf(tone)];
   const borderRadius = size * (round ? 0.5 : 0.28);
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}>
+    <View style={[styles.tile, fill, { width: size, height: size, borderRadius }]}>
       <Picture name={name} size={Math.round(size * 0.64)} />
     </View>
   );

@@ -111,6 +111,9 @@ export function Screen({
   );
 }
 
+// FlatList's types leave this prop out. Without it, every row is redrawn whenever the header is.
+const SPARE_UNCHANGED_ROWS = { strictMode: true };
+
 /** A screen whose body is a virtualised list. `children` scroll with it, above the first item. */
 export function ListScreen<Item>({
   children,
@@ -126,6 +129,7 @@ export function ListScreen<Item>({
           keyboardShouldPersistTaps="handled"
           initialNumToRender={8}
           windowSize={5}
+          {...SPARE_UNCHANGED_ROWS}
           contentContainerStyle={[styles.content, styles.list]}
           ListHeaderComponent={
             <Stack>

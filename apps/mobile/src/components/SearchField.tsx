@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { IconButton } from './Button';
 import { TextField } from './Field';
@@ -12,7 +12,7 @@ interface SearchFieldProps {
 }
 
 /** Keeps its own text, so that a keystroke redraws nothing but the field. */
-export function SearchField({ onSearch, ...props }: SearchFieldProps) {
+export const SearchField = memo(function SearchField({ onSearch, ...props }: SearchFieldProps) {
   const [text, setText] = useState('');
   const searchSoon = useDebouncedCallback(onSearch, SEARCH_DEBOUNCE_MS);
   function change(next: string) {
@@ -37,4 +37,4 @@ export function SearchField({ onSearch, ...props }: SearchFieldProps) {
       {...props}
     />
   );
-}
+});

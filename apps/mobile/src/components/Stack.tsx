@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme/tokens';
+import { styleEach } from '@/theme/useTheme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
@@ -8,12 +9,14 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', grow, style, ...props }: StackProps) {
-  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...props} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...props} />;
 }
 
 export function Inline({ wrap, style, ...props }: StackProps & { wrap?: boolean }) {
   return <Stack style={[styles.inline, wrap && styles.wrap, style]} {...props} />;
 }
+
+const gaps = StyleSheet.create(styleEach(space, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typeScale, type Colour } from '@/theme/tokens';
-import { themedStyles, usePalette } from '@/theme/useTheme';
+import { styleEach, themedStyles } from '@/theme/useTheme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -16,17 +16,19 @@ const HEADING_LEVELS: Partial<Record<keyof typeof typeScale, number>> = {
 
 export function Text({ variant = 'body', colour = 'ink', centred, style, ...props }: TextProps) {
   const styles = useStyles();
-  const color = usePalette()[colour];
+  const colours = useColours();
   const level = HEADING_LEVELS[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[styles[variant], styles.wraps, { color }, centred && styles.centred, style]}
+      style={[styles[variant], styles.wraps, colours[colour], centred && styles.centred, style]}
       {...props}
     />
   );
 }
+
+const useColours = themedStyles((palette) => styleEach(palette, (color) => ({ color })));
 
 const useStyles = themedStyles(() => ({
   ...typeScale,

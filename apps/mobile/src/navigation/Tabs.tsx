@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { enableScreens } from 'react-native-screens';
 import { useAccountUpkeep } from '@/features/account/useAccountUpkeep';
 import { useEntitlementUpkeep } from '@/features/billing/useEntitlement';
 import { useDraftRescue } from '@/features/memories/capture/DraftNotices';
@@ -10,6 +11,9 @@ import { MemoriesScreen } from '@/screens/MemoriesScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+
+// Phones do this by default. Without it a browser goes on painting the tabs that lie underneath.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 

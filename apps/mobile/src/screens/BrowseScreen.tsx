@@ -14,7 +14,10 @@ import type { Library } from '@/features/activities/useLibrary';
 import { WithLibrary } from '@/features/activities/WithLibrary';
 import { useActiveChild } from '@/features/children/useChildren';
 
-const CARDS_IN_VIEW = 6;
+const CARDS_IN_VIEW = 5;
+
+// A card keeps no state, so new results refill the cards that are there and build none.
+const byPlace = (_: Activity, place: number) => String(place);
 
 function Browse({ library }: { library: Library }) {
   const navigation = useNavigation();
@@ -68,6 +71,7 @@ function Browse({ library }: { library: Library }) {
       list={{
         data: isNewSearch ? shown.slice(0, CARDS_IN_VIEW) : shown,
         initialNumToRender: CARDS_IN_VIEW,
+        keyExtractor: byPlace,
         renderItem,
         ListEmptyComponent: lockedCount > 0 ? null : noMatches,
         ListFooterComponent: lockedCount > 0 ? locked : null,

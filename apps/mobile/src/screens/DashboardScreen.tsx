@@ -21,7 +21,7 @@ import { ReminderRow } from '@/features/reminders/ReminderRow';
 import { ShareLinksRow } from '@/features/sharing/ShareLinksRow';
 
 // Indexing at once would take a turn between each step of the Dashboard's own queries.
-const SETTLED_MS = 1000;
+const SETTLED_MS = 1500;
 
 export function DashboardScreen() {
   const navigation = useNavigation();
@@ -45,7 +45,7 @@ export function DashboardScreen() {
           <NewRecap child={child} />
           {library && <LastIdeas child={child} library={library} />}
           {library && <NewThisMonth child={child} library={library} />}
-          {library && <WeekOfPlay child={child} library={library} />}
+          <WeekOfPlay child={child} library={library} />
           <RecentMemories childId={child.id} />
           <RowCard>
             <ReminderRow />

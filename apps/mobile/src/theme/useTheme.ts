@@ -17,3 +17,16 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheetFor(useContext(SchemeContext));
   };
 }
+
+/** A style for each token. On the web a sheet's style is worked out once, and an inline one each time. */
+export function styleEach<Name extends string, Value, Style>(
+  tokens: Record<Name, Value>,
+  styleOf: (value: Value) => Style,
+) {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, styleOf(value)]);
+  return Object.fromEntries(entries) as Record<Name, Style>;
+}
+
+export const useFills = themedStyles((palette) =>
+  styleEach(palette, (backgroundColor) => ({ backgroundColor })),
+);

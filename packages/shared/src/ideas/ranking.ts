@@ -36,9 +36,10 @@ export interface Candidate {
 
 /** A lot that depends on the seed and the id alone, so the catalogue's order can't bias it. */
 export function seededDraw(seed: number, id: string): number {
+  const text = `${seed}:${id}`;
   let hash = 0;
-  for (const character of `${seed}:${id}`) {
-    hash = Math.imul(hash ^ character.charCodeAt(0), 0x9e3779b1);
+  for (let place = 0; place < text.length; place += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(place), 0x9e3779b1);
     hash ^= hash >>> 15;
   }
   return hash >>> 0;

@@ -81,7 +81,8 @@ export function suggest(input: SuggestInput): Suggestion {
     draw: seededDraw(input.seed, activity.id),
   }));
 
-  const byId = new Map(activities.map((activity) => [activity.id, activity]));
+  const named = new Set([...thisWeek, ...(keepIds ?? [])]);
+  const byId = new Map(activities.filter(({ id }) => named.has(id)).map((one) => [one.id, one]));
   const lookUp = (ids: readonly string[]) => ids.flatMap((id) => byId.get(id) ?? []);
   const kept = lookUp(keepIds ?? []);
   const size = keepIds ? Math.min(kept.length + 1, MOST_IDEAS) : MOST_IDEAS;

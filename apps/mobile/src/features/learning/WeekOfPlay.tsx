@@ -15,7 +15,7 @@ import type { Library } from '../activities/useLibrary';
 import type { Child } from '../children/useChildren';
 import { useWeekOfPlay } from './useWeekOfPlay';
 
-export function WeekOfPlay({ child, library }: { child: Child; library: Library }) {
+export function WeekOfPlay({ child, library }: { child: Child; library: Library | null }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const palette = usePalette();

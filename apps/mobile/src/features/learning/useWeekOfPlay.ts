@@ -22,7 +22,7 @@ interface WeekOfPlay {
 }
 
 /** The areas that the last seven days of "We did this" touched, and an idea from one that they missed. */
-export function useWeekOfPlay(child: Child, library: Library): WeekOfPlay | null {
+export function useWeekOfPlay(child: Child, library: Library | null): WeekOfPlay | null {
   const thisHour = `${useLocalTime().slice(0, 13)}:00`;
   const today = thisHour.slice(0, 10);
   const weather = useWeather();
@@ -34,7 +34,7 @@ export function useWeekOfPlay(child: Child, library: Library): WeekOfPlay | null
   const doneIds = useLiveQuery(MEMORIES, query).data;
 
   return useMemo(() => {
-    if (!doneIds) return null;
+    if (!doneIds || !library) return null;
     const conditions = { child: profileOf(child), localTime: thisHour, latitude, weather };
     return summarise(library, doneIds, conditions);
   }, [doneIds, library, child, thisHour, latitude, weather]);

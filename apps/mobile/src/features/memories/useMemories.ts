@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { currentSession } from '@/data/session';
 import { openFeed, type FeedState } from '../archive/feed';
 import type { MemoryFilter } from '../archive/queries';
@@ -11,7 +11,8 @@ export function useMemories(filter: MemoryFilter, pageSize: number) {
   const [list, setList] = useState<FeedState & { filter: MemoryFilter }>();
   const feed = useRef<ReturnType<typeof openFeed>>(null);
 
-  useEffect(() => {
+  // Asking before the paint lets the database work during it.
+  useLayoutEffect(() => {
     feed.current = openFeed(currentSession().database, filter, pageSize, (state) =>
       setList({ ...state, filter }),
     );
