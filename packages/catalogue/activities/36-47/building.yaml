@@ -410,8 +410,8 @@
     - On a cold day, kneel by a shut door and hold the back of your hand near the gap. Show your child how to feel for a chill.
     - Let them test the other doors and choose the coldest gap.
     - Knot one trouser leg at the ankle and tuck the other leg inside it. Hold the top open while they stuff it with clothes.
-    - Have them lay the snake along the gap and feel again at each end.
-    - If cold still gets in, wait while they squash the lumps along or add more stuffing.
+    - Knot the top too. Have them lay the snake along the gap and feel again at each end.
+    - If cold still gets in, wait while they squash the lumps along, or untie it for more stuffing.
   say: I can feel winter sneaking in. Where does our snake need to be fatter?
   easier: Roll the T-shirts up and push them straight against the gap.
   harder: Try the snake at another door, and change it to fit.

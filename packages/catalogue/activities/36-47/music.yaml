@@ -443,7 +443,7 @@
     - Explain that in many Chinese communities, dancing lions visit shops at New Year to bring luck. Each shop puts out a lettuce for them.
     - Heap the socks on a chair seat as the lettuce. Show your child how to make jaws with two straight arms.
     - The lion starts asleep on the floor. Tap the pan softly, and tell it to blink, scratch and get up.
-    - Beat steadily while it stamps towards the chair, looking high and low. Call out that it should sniff first, and jump back.
+    - Beat steadily while it stamps towards the chair, looking high and low. Call out that it should sniff first, and back away.
     - Play a fast roll as the jaws grab the lettuce and toss the leaves towards you. That is your good luck.
     - Have the lion bow three times, then heap up the socks and swap parts.
   say: Boom, boom, here comes the lion. Is that lettuce safe to eat?

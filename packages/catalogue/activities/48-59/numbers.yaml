@@ -618,7 +618,7 @@
   materials: [A square of cereal box card about 6 cm wide, A short blunt pencil, A crayon, Twenty pieces of dry pasta]
   steps:
     - Beforehand, mark the card's four edges with a nought, a full circle, a half circle and a 1. Push the pencil through the middle, for a tight fit.
-    - Say that Jewish families spin a top called a dreidel (dray-dul) at Hanukkah. Theirs has four Hebrew letters. Let your child practise twirling yours.
+    - Say that Jewish families spin a top called a dreidel (dray-dul) at Hanukkah. Theirs has four Hebrew letters. Let your child practise twirling yours, with your fingers over theirs until it spins.
     - Take ten pieces of pasta each, and both put two in the middle.
     - Spin by turns, and read out the edge that rests on the table. Nought means take nothing, the full circle take all, the half circle take half, and 1 put one in.
     - For half, help your child to deal the heap into two equal rows and take one row. Any odd piece stays in the middle.

@@ -58,7 +58,7 @@
     - The other face answers with what might come of it, starting "This year you will". Make some sensible and some wild.
     - After three goes, shuffle round and swap years.
     - Each choose one real thing to try, then stand up and step into the new year together.
-  say: Last year you learned to hop. This year you will hop all the way to the shop!
+  say: Last year you learned to hop? Then this year you will hop all the way to the shop!
   easier: Tell the memories yourself, and ask whether they would like each one to happen again.
   harder: Tell one tale in three parts, with what I couldn't do, what I can do now and what I will do next.
   why: Your child switches between talking about the past and the future, and hears how much they have changed in a year.

@@ -270,7 +270,7 @@
   keywords: [daffodils, nodding, copying]
   materials: [A buggy]
   steps:
-    - Park the buggy facing the flowers, too far off for your baby to reach them. Put the brake on and crouch in between.
+    - Park the buggy facing the flowers, too far off for your baby to reach them. Put the brake on and crouch to one side, where you can touch both buggy and flowers.
     - Tap one stalk so that the flower nods. Give it a big, slow nod back, and say "How do you do?"
     - Do that twice more, then look at your baby and wait.
     - Take any bob of their head or body as a nod, and make the flower answer at once.
