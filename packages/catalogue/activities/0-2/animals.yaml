@@ -1,5 +1,5 @@
 - id: starfish-hand
-  version: 1
+  version: 2
   title: Starfish hand
   emoji: 🖐️
   summary: Your hand is a starfish that opens, curls up and comes to rest on your baby.
@@ -70,7 +70,7 @@
   safety: Never press the knees in or pull a leg straight. Leave this out just after a feed, or if your baby's hips are being checked or treated.
 
 - id: shadow-bird
-  version: 1
+  version: 2
   title: Shadow bird
   emoji: 🐦
   summary: Let the shadow of your hand flutter and perch on a plain wall.

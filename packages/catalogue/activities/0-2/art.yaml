@@ -1,5 +1,5 @@
 - id: bold-black-stripes
-  version: 1
+  version: 2
   title: Bold black stripes
   emoji: 🦓
   summary: Draw a pattern strong enough for brand new eyes to see.

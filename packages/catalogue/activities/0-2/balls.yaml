@@ -1,5 +1,5 @@
 - id: sock-ball-sunrise
-  version: 1
+  version: 2
   title: Sock ball sunrise
   emoji: 🌅
   summary: Carry a bright ball of socks across your baby's sky, slowly enough to follow.

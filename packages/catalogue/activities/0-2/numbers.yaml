@@ -1,5 +1,5 @@
 - id: toe-register
-  version: 1
+  version: 2
   title: Toe register
   emoji: 🔟
   summary: Check that all the toes are here today, with one soft squeeze for each number.

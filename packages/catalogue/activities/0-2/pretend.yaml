@@ -1,5 +1,5 @@
 - id: spoon-visitor
-  version: 1
+  version: 2
   title: Spoon visitor
   emoji: 🥄
   summary: A wooden spoon with a face comes to call, turns its back and turns round again.

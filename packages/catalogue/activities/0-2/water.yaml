@@ -1,5 +1,5 @@
 - id: warm-trickles
-  version: 1
+  version: 2
   title: Warm trickles
   emoji: 🛁
   summary: At bath time, let water run from your fingers onto your baby's feet, knees and tummy.
@@ -35,7 +35,7 @@
   safety: Your supporting hand never lets go, and their face stays well above the water.
 
 - id: listen-to-the-tap
-  version: 1
+  version: 2
   title: Listen to the tap
   emoji: 🚰
   summary: Play a short concert of drips, gushes and gurgles at the basin.

@@ -1,5 +1,5 @@
 - id: fork-fishing
-  version: 1
+  version: 2
   title: Fork fishing
   emoji: 🍴
   summary: The plate is a pond, and every piece has to be caught with a fork.
@@ -35,7 +35,7 @@
   safety: The fork stays at the table. Take it before your child gets down, and keep your own out of their reach.
 
 - id: tomorrows-breakfast
-  version: 1
+  version: 2
   title: Tomorrow's breakfast
   emoji: 🥣
   summary: Tip, pour and stir some oats, then put them to bed in the fridge overnight, to eat in the morning.
@@ -71,7 +71,7 @@
   safety: Oats may hold traces of wheat. Eat the mixture the next morning.
 
 - id: spread-to-the-edges
-  version: 1
+  version: 2
   title: Spread to the edges
   emoji: 🍞
   summary: Push one blob around until no toast is showing.
@@ -106,7 +106,7 @@
   allergens: [wheat, milk]
 
 - id: loud-food-quiet-food
-  version: 1
+  version: 2
   title: Loud food, quiet food
   emoji: 👂
   summary: Hush at snack time and listen to each other chew.
@@ -142,7 +142,7 @@
   safety: Keep it calm, and save talking and laughing until mouths are empty.
 
 - id: crab-claw-tongs
-  version: 1
+  version: 2
   title: Crab claw tongs
   emoji: 🦀
   summary: Squeeze to grab a piece of lunch, keep squeezing, and let go over the plate.
@@ -178,7 +178,7 @@
   safety: Keep their fingers away from the hinge, and the tongs away from faces. Eat with hands.
 
 - id: hello-fruit-stall
-  version: 1
+  version: 2
   title: Hello, fruit stall
   emoji: 🍎
   summary: At a market or greengrocer, your child spots the fruit that they know from home.

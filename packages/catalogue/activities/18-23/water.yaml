@@ -1,5 +1,5 @@
 - id: flannel-ferry
-  version: 1
+  version: 2
   title: Flannel ferry
   emoji: 💧
   summary: Move water from one bowl to another with nothing but a flannel.
@@ -35,7 +35,7 @@
   safety: Mop the floor as you go, so that nobody slips.
 
 - id: stamp-the-puddle
-  version: 1
+  version: 2
   title: Stamp the puddle
   emoji: 👢
   summary: After rain, creep through a puddle with no splash, then stamp up a big one.
@@ -71,7 +71,7 @@
   safety: Keep away from icy puddles and any beside a road.
 
 - id: scrub-the-spuds
-  version: 1
+  version: 2
   title: Scrub the spuds
   emoji: 🥔
   summary: If you have muddy potatoes, they get cleaner, the water gets browner and dinner gets started.
@@ -107,7 +107,7 @@
   safety: Raw potato stays in your hand or out of reach. Dry the floor before your child gets up.
 
 - id: foam-beards
-  version: 1
+  version: 2
   title: Foam beards
   emoji: 🎅
   summary: At bath time, scoop up the bubbles and dress each other in them.
@@ -143,7 +143,7 @@
   safety: Keep foam away from their eyes and mouth. Bubbles make the bath slippery, so they stay sitting down.
 
 - id: the-leaky-pot
-  version: 1
+  version: 2
   title: The leaky pot
   emoji: 🕳️
   summary: At bath time, one pot won't stay full. Your child has to find out why.
@@ -179,7 +179,7 @@
   safety: Keep hold of the funnel, and have everything by the bath before your child gets in.
 
 - id: wave-goodbye-to-the-water
-  version: 1
+  version: 2
   title: Wave goodbye to the water
   emoji: 👋
   summary: Make the end of the bath into a game by seeing the water off.
@@ -215,7 +215,7 @@
   safety: Keep an arm round them, with no leaning over the side. Store the plug out of reach.
 
 - id: plop-or-plip
-  version: 1
+  version: 2
   title: Plop or plip
   emoji: 💦
   summary: Drop things in a bowl of water and listen for big and little splashes.
@@ -251,7 +251,7 @@
   safety: Wet paving and floors are slippery, so mop up as you go.
 
 - id: bubble-gloves
-  version: 1
+  version: 2
   title: Bubble gloves
   emoji: 🧼
   summary: Rub up a pair of white gloves from soap, then make them disappear.

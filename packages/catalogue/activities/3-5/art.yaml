@@ -1,5 +1,5 @@
 - id: colour-clouds
-  version: 1
+  version: 2
   title: Colour clouds
   emoji: 🌀
   summary: Watch a drop of colour curl through a jug of still water.

@@ -1,5 +1,5 @@
 - id: swipe-the-sock
-  version: 1
+  version: 2
   title: Swipe the sock
   emoji: 🧦
   summary: Dangle a soft sock ball where a wild swing of the arm can bat it.
@@ -35,7 +35,7 @@
   safety: Baby socks are small enough to choke on, so use only adult ones. Keep the cuff shut in your fist throughout.
 
 - id: ball-hug
-  version: 1
+  version: 2
   title: Ball hug
   emoji: ⚽
   summary: Offer a ball so big that it takes both arms, and perhaps both feet, to hold.
@@ -70,7 +70,7 @@
   safety: Choose a firm skin that gums cannot tear, and avoid foam balls.
 
 - id: ball-goes-by
-  version: 1
+  version: 2
   title: Ball goes by
   emoji: 🔴
   summary: Roll a ball behind a box and see whether your baby's eyes get to the far side first.

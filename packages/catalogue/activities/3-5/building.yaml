@@ -1,5 +1,5 @@
 - id: two-cups-come-apart
-  version: 1
+  version: 2
   title: Two cups come apart
   emoji: 🥤
   summary: Your baby pulls on what looks like one cup, finds that it is two, and watches you stack them again.
@@ -35,7 +35,7 @@
   safety: Use cups too wide to go into their mouth, with no cracks. Throwaway cups split, so leave those out.
 
 - id: tall-taller-tallest
-  version: 1
+  version: 2
   title: Tall, taller, tallest
   emoji: 🗼
   summary: Build upwards in front of your baby, so that their gaze climbs with the tower.

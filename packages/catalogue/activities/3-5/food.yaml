@@ -1,5 +1,5 @@
 - id: kitchen-sniffs
-  version: 1
+  version: 2
   title: Kitchen sniffs
   emoji: 🍋
   summary: When you have an orange and a fresh herb in, catch their smells in two empty cups for your baby to sniff.
@@ -35,7 +35,7 @@
   safety: This is for smelling only, so keep hold of the cups. Use nothing powdery or fiery.
 
 - id: a-place-at-the-table
-  version: 1
+  version: 2
   title: A place at the table
   emoji: 🍽️
   summary: Bring your baby to a meal as a guest, with an empty spoon of their own.
@@ -70,7 +70,7 @@
   safety: Your food is only for watching and stays out of reach. Interest alone does not mean that they are ready for solids, which start at around six months.
 
 - id: market-colours
-  version: 1
+  version: 2
   title: Market colours
   emoji: 🍅
   summary: When your shopping takes you past a fruit and veg stall, pause where colour comes in great heaps.

@@ -1,5 +1,5 @@
 - id: birdsong-stop
-  version: 1
+  version: 2
   title: Birdsong stop
   emoji: 🐦
   summary: While you are out, stand still near a hedge or tree and listen to one bird with your baby.

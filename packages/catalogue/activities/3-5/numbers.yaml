@@ -1,5 +1,5 @@
 - id: one-two-three-kiss
-  version: 1
+  version: 2
   title: One, two, three, kiss
   emoji: 😘
   summary: Come a little nearer on each number, and land a kiss on your baby's tummy.
@@ -35,7 +35,7 @@
   safety: If you have a cold sore, land a soft pat instead of a kiss.
 
 - id: baby-takes-the-lift
-  version: 1
+  version: 2
   title: Baby takes the lift
   emoji: 🛗
   summary: Raise your baby one floor at a time, with a number and a view at each.
@@ -71,7 +71,7 @@
   safety: Keep the ride slow, with both hands on your baby throughout.
 
 - id: pop-go-the-poppers
-  version: 1
+  version: 2
   title: Pop go the poppers
   emoji: 🔢
   summary: Count the snaps on a sleepsuit in threes, and make your baby wait for each last pop.

@@ -1,5 +1,5 @@
 - id: a-book-to-wrestle
-  version: 1
+  version: 2
   title: A book to wrestle
   emoji: 📚
   summary: Hand over a sturdy book and read whichever page turns up.
@@ -35,7 +35,7 @@
   safety: Check the seams first. Keep card and paper books out of this game, as gums can work pieces off them.
 
 - id: mouse-goes-to-bed
-  version: 1
+  version: 2
   title: Mouse goes to bed
   emoji: 🐭
   summary: Tell a four-line story in which your voice does all the acting.

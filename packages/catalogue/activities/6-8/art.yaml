@@ -1,5 +1,5 @@
 - id: yoghurt-trails
-  version: 1
+  version: 2
   title: Yoghurt trails
   emoji: 🥣
   summary: A blob of yoghurt on a dark tray records every move of your baby's hand.
@@ -34,7 +34,7 @@
   allergens: [milk]
 
 - id: wet-hand-pictures
-  version: 1
+  version: 2
   title: Wet hand pictures
   emoji: 🖐️
   summary: Damp palms turn a plain pillowcase dark wherever they land.
@@ -70,7 +70,7 @@
   safety: Keep the pillowcase flat and below their chin, and take it away when you finish.
 
 - id: gallery-in-arms
-  version: 1
+  version: 2
   title: Gallery in arms
   emoji: 🖼️
   summary: Let your baby steer you to the pictures and patterns that they like best.

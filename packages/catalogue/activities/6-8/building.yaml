@@ -1,5 +1,5 @@
 - id: down-come-the-tubs
-  version: 1
+  version: 2
   title: Down come the tubs
   emoji: 💥
   summary: Your baby pats each box into place as the tower goes up, then gets to knock it all down.

@@ -1,5 +1,5 @@
 - id: saucepan-and-spoon
-  version: 1
+  version: 2
   title: Saucepan and spoon
   emoji: 🍳
   summary: Your baby makes a noise with something held, which is harder than using a hand.
@@ -35,7 +35,7 @@
   safety: Choose a one-piece spoon that cannot snap, and watch that the handle does not go far into their mouth. Keep a hand ready in case they tip towards the pan.
 
 - id: knee-pony
-  version: 1
+  version: 2
   title: Knee pony
   emoji: 🐴
   summary: Give your baby a gentle ride in time to Ride a cock horse, ending with a whoa.
@@ -71,7 +71,7 @@
   safety: Keep the ride so small that their head stays steady.
 
 - id: echo-tub
-  version: 1
+  version: 2
   title: Echo tub
   emoji: 📣
   summary: A mixing bowl makes a voice go boomy, and your baby's is next.
@@ -107,7 +107,7 @@
   safety: Always leave a wide gap between the tub and their face.
 
 - id: the-star-that-waits
-  version: 1
+  version: 2
   title: The star that waits
   emoji: ⭐
   summary: Sing Twinkle, twinkle and leave a hole where the last word should be.
@@ -178,7 +178,7 @@
   safety: Check that the knob is tight. The lid and spoon stay in your hands, well away from their ears and face.
 
 - id: clack-together
-  version: 1
+  version: 2
   title: Clack together
   emoji: 🥢
   summary: With a cup in each fist, your baby tries to make them meet in the middle.
@@ -213,7 +213,7 @@
   safety: Each cup must be too wide to go into their mouth, with no cracks. Throwaway cups can split when they are banged.
 
 - id: hooray-hands
-  version: 1
+  version: 2
   title: Hooray hands
   emoji: 👏
   summary: Sing one short line after another, with a round of applause for each.

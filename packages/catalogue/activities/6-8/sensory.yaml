@@ -1,5 +1,5 @@
 - id: first-treasure-basket
-  version: 1
+  version: 2
   title: First treasure basket
   emoji: 🧺
   summary: Offer a handful of real household things, then sit back and say almost nothing.
@@ -35,7 +35,7 @@
   safety: Everything must be too big to go wholly in the mouth. Watch that no handle goes in far.
 
 - id: sock-basket-raid
-  version: 1
+  version: 2
   title: Sock basket raid
   emoji: 🧦
   summary: Let your baby unload the clean washing, fistful by fistful, right to the bottom.
@@ -71,7 +71,7 @@
   safety: Take out baby socks and trainer liners first, as they are small enough to choke on. Check the rest for loose threads.
 
 - id: pat-the-light
-  version: 1
+  version: 2
   title: Pat the light
   emoji: 🔦
   summary: A bright spot appears on the floor, and it turns out that it cannot be picked up.
@@ -143,7 +143,7 @@
   safety: A sliding hand can tip them forwards, so keep your arm in place. Pick up the flannels afterwards, as they are slippery underfoot.
 
 - id: my-turn-with-the-flannel
-  version: 1
+  version: 2
   title: My turn with the flannel
   emoji: 🧼
   summary: Let your baby have first go at washing their own face.

@@ -70,7 +70,7 @@
   safety: Turn the plate gently, and never pull it against their grip or while it is in their mouth.
 
 - id: basket-bus
-  version: 1
+  version: 2
   title: Basket bus
   emoji: 🚐
   summary: Slide your baby across the floor in a washing basket, holding on like a real passenger.

@@ -1,5 +1,5 @@
 - id: catch-the-stream
-  version: 1
+  version: 2
   title: Catch the stream
   emoji: 🚿
   summary: At bath time, pour a thin, shining line of water that looks just as if it could be grabbed.
@@ -35,7 +35,7 @@
   safety: A wet baby can slip as they reach, so your arm stays round them. Keep the stream away from their face.
 
 - id: bobbing-boats
-  version: 1
+  version: 2
   title: Bobbing boats
   emoji: ⛵
   summary: Floating tubs scoot away from a swipe, so your baby has to creep up on them.
@@ -71,7 +71,7 @@
   safety: Keep one arm round their chest throughout, as a reaching baby can tip face first into the water. Steady the tin if they grab its rim.
 
 - id: the-sky-in-a-puddle
-  version: 1
+  version: 2
   title: The sky in a puddle
   emoji: 🌦️
   summary: When you are out after rain, show your baby a bright puddle and make its picture wobble.
@@ -107,7 +107,7 @@
   safety: Stay away if the ground is icy or slippery.
 
 - id: peel-it-off
-  version: 1
+  version: 2
   title: Peel it off
   emoji: 🛁
   summary: At bath time, a wet cloth clings to the side of the bath until your baby finds its corner.

@@ -1,5 +1,5 @@
 - id: paper-helicopter
-  version: 1
+  version: 2
   title: Paper helicopter
   emoji: 📎
   summary: One snip and two folds make a helicopter that whirls down to its landing pad.
@@ -35,7 +35,7 @@
   safety: Feet stay on the floor. For a higher drop, you do the reaching.
 
 - id: journey-leader
-  version: 1
+  version: 2
   title: Journey leader
   emoji: 🎫
   summary: Your child takes charge of a real bus or train trip, from a card they wrote.
@@ -71,7 +71,7 @@
   safety: Hold hands getting on and off, and keep the pencil in your pocket until you are seated.
 
 - id: stunt-jump
-  version: 1
+  version: 2
   title: Stunt jump
   emoji: 🏎️
   summary: Build a run-up and a take-off, and see how many socks a car can clear.
@@ -107,7 +107,7 @@
   safety: Watch from the side, never from the landing end.
 
 - id: axle-workshop
-  version: 1
+  version: 2
   title: Axle workshop
   emoji: ⚙️
   summary: Make a cart whose wheels really go round.
@@ -143,7 +143,7 @@
   safety: Keep your other hand clear of the point, and put the skewer away before your child carries on.
 
 - id: see-me-driver
-  version: 1
+  version: 2
   title: See me, driver
   emoji: 🦺
   summary: In a park as the daylight fades, your child drives a pretend bus and tests which clothes a driver spots first.

@@ -1,5 +1,5 @@
 - id: climb-the-grown-up
-  version: 1
+  version: 2
   title: Climb the grown-up
   emoji: 🧗
   summary: Be a warm, steady climbing frame for a baby who wants to get upright.
@@ -35,7 +35,7 @@
   safety: Take off necklaces and dangling earrings first. Steady their body and leave their hands free.
 
 - id: slowest-chase-in-the-house
-  version: 1
+  version: 2
   title: Slowest chase in the house
   emoji: 🐢
   summary: A first game of chase, on all fours, where being caught is the best bit.
@@ -71,7 +71,7 @@
   safety: Shut doors and stair gates, as an excited baby will not look where they are going.
 
 - id: crawling-with-cargo
-  version: 1
+  version: 2
   title: Crawling with cargo
   emoji: 📦
   summary: Your baby works out how to travel when one hand is already full.
@@ -107,7 +107,7 @@
   safety: If they carry the beaker in their mouth, put it back in their hand before they move.
 
 - id: sofa-sidestep
-  version: 1
+  version: 2
   title: Sofa sidestep
   emoji: 🛋️
   summary: A toy strolls along the sofa seat, and your baby steps sideways to keep up.
@@ -143,7 +143,7 @@
   safety: Move low tables away, and check the sofa cracks for lost odds and ends.
 
 - id: down-and-up-again
-  version: 1
+  version: 2
   title: Down and up again
   emoji: ↕️
   summary: Help a baby who gets stuck standing to discover that knees bend.
@@ -179,7 +179,7 @@
   safety: Play on carpet, away from low tables, with your free hand ready behind them.
 
 - id: a-push-for-teddy
-  version: 1
+  version: 2
   title: A push for teddy
   emoji: 🧸
   summary: At the playground, your baby shoves a swing from your knee and watches its passenger come back.
@@ -215,7 +215,7 @@
   safety: Always catch the seat before it reaches your baby. Keep their fingers off the chains, and stay clear of other swings.
 
 - id: through-the-cushion-wall
-  version: 1
+  version: 2
   title: Through the cushion wall
   emoji: 🧱
   summary: Build a soft wall across the floor and let your baby break through to you.

@@ -1,5 +1,5 @@
 - id: where-the-blanket-ends
-  version: 1
+  version: 2
   title: Where the blanket ends
   emoji: 🌱
   summary: In a park or garden, let your baby decide, in their own time, whether to cross from blanket to grass.
@@ -35,7 +35,7 @@
   safety: Search the grass first for litter, stones, bees and animal mess.
 
 - id: up-at-the-log
-  version: 1
+  version: 2
   title: Up at the log
   emoji: 🪵
   summary: In a park with a smooth old log, your baby has a sturdy, bumpy rail for pulling up to stand.
@@ -107,7 +107,7 @@
   safety: The box stays shut and in your hand. Empty it out of their reach.
 
 - id: the-sunny-patch
-  version: 1
+  version: 2
   title: The sunny patch
   emoji: 🌞
   summary: On a bright day, crawl to a patch of sunshine on the floor, which keeps vanishing and coming back.
@@ -143,7 +143,7 @@
   safety: Check that the floor is only warm, and keep their time in the sunshine short.
 
 - id: pumpkin-push
-  version: 1
+  version: 2
   title: Pumpkin push
   emoji: 🎃
   summary: Work out how to shift a whole pumpkin that is too heavy to lift.
@@ -179,7 +179,7 @@
   safety: Keep the pumpkin on the floor so that it cannot drop on toes.
 
 - id: make-the-branch-dance
-  version: 1
+  version: 2
   title: Make the branch dance
   emoji: 🌳
   summary: Under a low tree, one small tug on a tea towel sets a whole bough of leaves rustling.
