@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, size, space, type Colour } from '@/theme/tokens';
-import { usePalette } from '@/theme/useTheme';
+import { useFills, usePalette } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -55,18 +55,14 @@ export function Button({
   ...props
 }: ButtonProps) {
   const palette = usePalette();
+  const fills = useFills();
   const { busy, press } = useSinglePress(onPress);
   const { fill, text } = KINDS[kind];
   return (
     <Tappable
       onPress={press}
       aria-busy={busy}
-      style={[
-        styles.button,
-        compact && styles.compact,
-        fill && { backgroundColor: palette[fill] },
-        style,
-      ]}
+      style={[styles.button, compact && styles.compact, fill && fills[fill], style]}
       {...props}
     >
       {busy ? (
@@ -90,10 +86,10 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress, colour, filled }: IconButtonProps) {
-  const backgroundColor = usePalette().card;
+  const fill = useFills().card;
   const { press } = useSinglePress(onPress);
   return (
-    <Tappable aria-label={label} onPress={press} style={[styles.round, { backgroundColor }]}>
+    <Tappable aria-label={label} onPress={press} style={[styles.round, fill]}>
       <Icon name={icon} colour={colour} filled={filled} />
     </Tappable>
   );

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Button } from '@/components/Button';
 import { Notice, PermissionNotice } from '@/components/Notice';
 import { definePreference } from '@/data/preference';
@@ -14,7 +15,7 @@ export const LOCATION_DENIED = {
 
 /** Sits below the ideas, which never wait for it. */
 export function LocationNotice({ onChooseInSettings }: { onChooseInSettings(): void }) {
-  const access = useLocationAccess();
+  const access = useDeferredValue(useLocationAccess(), null);
   const side = hemisphere.useValue();
   if (dismissed.useValue() || access === null) return null;
   const dismiss = (
