@@ -318,6 +318,7 @@
 
 - id: a-stone-to-look-after
   version: 2
+  withdrawn: true
   title: A stone to look after
   emoji: 🪨
   summary: Adopt a pet stone, and write the instructions for whoever minds it while you are out.

@@ -106,6 +106,7 @@
 
 - id: lean-to-for-a-toy
   version: 2
+  withdrawn: true
   title: Lean-to for a toy
   emoji: 🛖
   summary: In a wood or park, prop sticks against a trunk and thatch them, then send in the rain.
@@ -159,11 +160,11 @@
   keywords: [pulley, lifting, machines]
   materials: [A broom, About a metre and a half of string, A small plastic bucket, Three small soft toys, A kitchen-roll tube]
   steps:
-    - Tie the string to the bucket. Stand two chairs facing each other, with just room for the bucket between the seats. Check that the broom reaches well past both backs.
+    - Tie the string to the bucket. Stand two chairs back to back, one step apart, with the bucket on the floor between them. Check that the broom reaches well past both backs.
     - Have your child help to lay the broom across the chair backs. From now on, your job is to hold it there.
     - They load the toys. Ask how they could build a lift that goes up when the string is pulled down.
     - Let them try things. If they are stuck, tap the broom and help to pass the string over it.
-    - They sit and haul hand over hand, stopping level with a seat to let everyone off. Then ask for a smooth trip down.
+    - They sit and haul hand over hand, stopping just under the broom for you to let one toy off. Ask for a smooth trip down, then up again for each of the others.
   say: Your hands are going down. Which way is the bucket going?
   easier: Set it all up, and tie a fat knot in the end to grip.
   harder: Slide the tube onto the broom as a roller, and feel whether the pulling changes.

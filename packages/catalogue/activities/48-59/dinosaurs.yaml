@@ -212,6 +212,7 @@
 
 - id: did-dinosaurs-see-it
   version: 2
+  withdrawn: true
   title: Did dinosaurs see it?
   emoji: ⏳
   summary: Look around you and decide what was here in dinosaur times and what came later.

@@ -91,7 +91,7 @@
   materials: [A pair of chopsticks, An elastic band, A scrap of paper, Small pieces of bread and cooked broccoli and banana, Two bowls]
   steps:
     - Band the tops of the sticks together, with a tight roll of paper wedged between, so that they spring open.
-    - Mention that children in China, Japan, Korea and Vietnam learn this at the table, and drop plenty too.
+    - Mention that children in China, Japan, Korea and Vietnam learn this at the table, and drop plenty too. Ask what people you know eat with, such as forks, fingers or bread.
     - Help your child hold them like a pencil and tap the tips together.
     - Move the bread from one bowl to the other, then try the broccoli.
     - Finish with banana, and eat everything that made the trip.
@@ -179,6 +179,7 @@
 
 - id: root-leaf-or-fruit
   version: 2
+  withdrawn: true
   title: Root, leaf or fruit?
   emoji: 🥕
   summary: At the vegetable stall, touch toes, wave hands or puff cheeks to show which part of a plant it is.

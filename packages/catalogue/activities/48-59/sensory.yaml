@@ -71,6 +71,7 @@
 
 - id: eyes-shut-guided-tour
   version: 2
+  withdrawn: true
   title: Eyes-shut guided tour
   emoji: 🏠
   summary: Can your child tell where they are at home from the floor, the smells and the sounds?

@@ -107,6 +107,7 @@
 
 - id: spill-a-constellation
   version: 2
+  withdrawn: true
   title: Spill a constellation
   emoji: ✨
   summary: Drop seven stars on paper, join them up and tell how that shape got into the sky.
