@@ -127,7 +127,7 @@
     - Sit on the carpet facing the sofa, with one leg flat across your child's path.
     - Invite them past, and say over as they lift each foot.
     - Creak the bridge up by resting your heel on the sofa seat.
-    - Let them study it. There is room to crawl under at the sofa end.
+    - Let them study it. There is room to wriggle under on their tummy at the sofa end.
     - Raise or lower the bridge each time they turn round, and name what they choose to do.
   say: Creeeak! It's up high now. How will you get by?
   easier: Offer your shoulder to lean on for the step across.

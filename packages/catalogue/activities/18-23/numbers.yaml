@@ -228,11 +228,11 @@
   keywords: [weight, carrying, books]
   materials: [A cloth bag with no handles or drawstring or buttons such as a small pillowcase, Five small board books]
   steps:
-    - Bunch the top of the empty bag in your child's fist, and let them carry it to the sofa and back.
-    - Have them put in one book and make the trip again.
-    - Add another each time they return, and count what is inside. Notice aloud when they start to lean or use both hands.
-    - When all five are in, or it starts to drag, say that it is too heavy and needs some books out.
-    - Unload it together and let them feel the bag fly up again.
+    - Fold the empty bag into a short parcel, so that none of it trails. Let your child hug it to their tummy and carry it to the sofa and back.
+    - Have them put in one book. Fold the spare cloth round it, and make the trip again.
+    - Add another each time they return, and count what is inside. Notice aloud when they start to lean or slow down.
+    - When all five are in, or it starts to slip, say that it is too heavy and needs some books out.
+    - Unload it together and let them feel how light the bag is again.
   say: Another one in. Now it's heavier! Can you still lift it?
   easier: Stay in one place, lifting the bag just off the floor with one corner each.
   harder: Fill it out of sight, and let them tell from one lift whether there is a lot inside or a little.
@@ -247,6 +247,7 @@
 
 - id: one-bin-lots-of-leaves
   version: 2
+  withdrawn: true
   title: One bin, lots of leaves
   emoji: 🌳
   summary: Some things in the park come all alone and some come in crowds. Your child calls which.

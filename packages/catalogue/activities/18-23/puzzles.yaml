@@ -21,7 +21,7 @@
     - Shuffle the lids into a pile and hand one back.
     - Let them try it anywhere. Say what you both see, such as a lid falling in or hanging over.
     - When one is on the right tub but crooked, put your hand over theirs and turn it until it fits.
-    - Press each match shut together and listen for the click.
+    - Press each match shut together and listen for the click. Then loosen the lids, swap the tubs about and play again.
   say: It fell right in. That lid's too small for that tub.
   easier: Offer one big round tub and one small round tub, so that no turning is needed.
   harder: Bring in the fourth lid without its tub and see what they make of the spare.
@@ -92,7 +92,7 @@
     - Drop one spoon in the pan with a clang, and one sock in the box with a hush.
     - Let your child pick the next thing. Name it, and tap its place for the first few goes.
     - If a sock lands in the pan, listen for the clang that never came and look in together.
-    - When the bowl is bare, tip out each group and admire it.
+    - When the bowl is bare, tip out each group and admire it. Let them make the next muddle, and sort it again.
   say: That's a spoon. Where are all the other spoons?
   easier: Ask them to fish out only the spoons, leaving the socks behind.
   harder: Bury the book in the bowl and see what they do with something that is neither.
@@ -214,7 +214,7 @@
   version: 2
   title: Something is wrong here
   emoji: 🤔
-  summary: You make one silly change to the room, and your child puts it right.
+  summary: You make one silly change to yourself or the room, and your child puts it right.
   minAgeMonths: 20
   maxAgeMonths: 33
   minutes: 4
@@ -229,12 +229,12 @@
   keywords: [noticing, jokes, putting right]
   materials: [A slipper, A cushion, A plastic bowl]
   steps:
-    - While your child is looking elsewhere, sit the slipper on the sofa or stand the bowl upside down on your head.
+    - Sit on the floor. While your child is looking elsewhere, stand the bowl upside down on your head.
     - Frown round the room and say that something looks funny.
     - Wait for them to spot it, and look hard at it yourself if they need a hint. A stare, a point or a laugh all count.
     - Put what they have noticed into words, and point to where it belongs.
-    - Let them fix it while you set up the next, such as the cushion on the doormat.
-  say: A slipper on the sofa! That's not right. Where should it be?
+    - Let them fix it while you set up the next, such as the slipper on your hand or the cushion on the doormat.
+  say: A bowl on my head! That's not right. Where should it be?
   easier: Make the change in front of them, and make it enormous.
   harder: Change two things at once, on opposite sides of the room.
   why: Getting the joke shows how much your child remembers about their home, and gives them something that they badly want to tell you.
@@ -304,7 +304,7 @@
     - Give your child one pair for each hand, then hold out a third.
     - Wait while they think. They may drop one, tuck it under an arm or hug all three.
     - When one tumbles, say a cheerful "oops" and offer it again.
-    - If they are getting cross, tap the bowl or offer your own hand. Set off together with whatever works.
+    - If they are getting cross, tap the bowl or offer your own hand. Set off together with whatever works, then carry them all back another way.
   say: One here, one there. No more hands! What can we do?
   easier: Stay sitting down, where a lap can hold the extra one.
   harder: Keep going to four and five, until arms alone will not do.

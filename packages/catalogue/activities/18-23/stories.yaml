@@ -19,11 +19,11 @@
   steps:
     - Read the opening pages exactly as you always do.
     - At a line that keeps coming back, slow down and stop before its final word.
-    - Rest your finger on the picture and look at your child as if you are stuck.
+    - Look at your child as if you are stuck. Give no clue, so that the word has to come from memory.
     - Take any attempt as the word. Say it clearly with relief, and read on.
     - If nothing comes, fill it in yourself. Get stuck only three or four times in the book.
   say: And there on the bed was the... cat! Thank you.
-  easier: Leave a gap that a point or an animal noise can fill.
+  easier: Point to the picture as a clue, and say the first sound of the word.
   harder: Drop the last two words, or stop before turning to ask who comes next.
   why: This is what all those repeat readings were for. The sentence gives your child a run-up to the word.
   learningAreas: [literacy, communication]

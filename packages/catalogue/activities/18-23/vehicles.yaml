@@ -143,6 +143,7 @@
 
 - id: out-of-fuel
   version: 2
+  withdrawn: true
   title: Out of fuel
   emoji: ⛽
   summary: You are a car that keeps running down, and your child has the pump.

@@ -72,6 +72,7 @@
 
 - id: scrub-the-spuds
   version: 2
+  withdrawn: true
   title: Scrub the spuds
   emoji: 🥔
   summary: If you have muddy potatoes, they get cleaner, the water gets browner and dinner gets started.
