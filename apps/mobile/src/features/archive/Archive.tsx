@@ -20,8 +20,8 @@ import type { ListedMemory } from './queries';
 const PAGE_SIZE = 30;
 const FIRST_ROWS = 4;
 
-// A photo is held only while its card is within half a screen of being seen.
-const WINDOW = { initialNumToRender: FIRST_ROWS, maxToRenderPerBatch: 4, windowSize: 2 };
+// A photo is held only while its card is within a screen of being seen.
+const WINDOW = { initialNumToRender: FIRST_ROWS, maxToRenderPerBatch: 4, windowSize: 3 };
 
 export function Archive({ child }: { child: Child }) {
   const navigation = useNavigation();
