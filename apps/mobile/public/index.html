@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      /* A long list swaps its own rows, and jumps by screens if the browser also corrects for that. */
+      #root * {
+        overflow-anchor: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #161c2b;
