@@ -5,7 +5,7 @@
     - Put their actions into words. "Arms up. You want to come up!"
     - Ask "Where's your cup?" when it is in plain view, and wait for their eyes to find it.
     - If a sound is a bit like a word, treat it as that word and say it back with delight.
-  activityIds: [cuckoo-call, so-big-so-small, slow-snail-quick-mouse]
+  activityIds: [cuckoo-call, so-big-so-small, a-cuddle-for-puppy]
 
 - band: 9-11
   area: personal
@@ -41,7 +41,7 @@
     - Put a few large toys in a box and say "out" as each one goes. Show them the empty box at the end.
     - Count the stairs or steps as you carry them up.
     - Give them plastic bowls that sit inside each other to pull apart.
-  activityIds: [and-another-one, you-pat-i-count, your-heap-my-heap]
+  activityIds: [and-another-one, one-piece-two-pieces, your-heap-my-heap]
 
 - band: 9-11
   area: world

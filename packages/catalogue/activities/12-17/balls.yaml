@@ -57,7 +57,7 @@
     - Stay by the bowl and point to the nearest runaway.
     - Let your child crawl or toddle after it and work out how to bring it back.
     - Make a good thud as each one goes in, then shade your eyes and look for another.
-    - When all are home, they get to do the tipping.
+    - When all are home, they get to do the tipping, and the round-up starts again.
   say: There's one, by the door! In it goes. Any more?
   easier: Tip them out on a rug, where they will not roll far.
   harder: Keep your hands still and give only words, such as "by the chair".

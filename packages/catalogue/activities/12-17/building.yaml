@@ -21,7 +21,7 @@
     - Lower a second onto it, then lift both hands away with a flourish.
     - Take it off, give it to your child and tap the lid of the first. Guide their arm over it, and slide the bottom tub under wherever they let go.
     - Leave their tub however it lands. Straightening it tells them that it was wrong.
-    - Look at the tower together before they swipe it down.
+    - Look at the tower together before they swipe it down, then build it again a few times.
   say: One on top of the other. You built that!
   easier: Hold the bottom tub up to meet theirs, and lower the pair to the floor together.
   harder: Offer a third and a fourth, and stop steadying the base.

@@ -37,7 +37,7 @@
   version: 2
   title: Family under the bowls
   emoji: 🖼️
-  summary: Lift a bowl to find someone you love, and greet them the way they greet you.
+  summary: Your child picks out someone they love from two photos, and puts them to bed under a bowl.
   minAgeMonths: 12
   maxAgeMonths: 24
   minutes: 4
@@ -50,16 +50,16 @@
   seasons: []
   interestTags: [people, puzzles]
   keywords: [photos, family, names]
-  materials: [Three printed photos of people your child knows, A small clear plastic box with a lid that clips shut, A big plastic bowl that you cannot see through]
+  materials: [Three printed photos of people your child knows, Two small clear plastic boxes with lids that clip shut, Two light plastic bowls that each cover a box]
   steps:
-    - Out of your child's reach, clip one photo inside the box, facing out. Put it on the floor with the bowl upside down over it.
-    - Knock on the bowl, ask who is at home, and let your child lift it.
-    - Leave a moment for them to react, then name the person.
-    - Do something that person always does, such as their wave or their special hello.
-    - Wave goodbye as the bowl goes back. Take the box behind you to change the photo, and knock again.
-  say: It's Grandad! Grandad says, "Hello, trouble."
-  easier: Begin with a picture of you, and tip the bowl up a little.
-  harder: Add a photo of your child as a tiny baby, and tell them who it is.
+    - Out of your child's reach, clip one photo inside each box, facing up. Put the boxes on the floor, a little way apart.
+    - Name each person, and do something that they always do, such as their wave or their special hello.
+    - Yawn, say that one of them is sleepy, and ask where that person is. Wait for a look or a pat, and point if none comes.
+    - Give your child a bowl, upside down, and help them lower it over that photo. Whisper goodnight, then do the same for the other person.
+    - Call good morning and take the bowls off. Play again, asking for the other person first.
+  say: Grandad's sleepy. Where's Grandad? Night-night, Grandad.
+  easier: Use just one photo, and slide it under the bowl as they let go.
+  harder: Out of their reach, swap one photo for the third, so that there is a new face to find.
   why: Pictures and names keep people familiar between visits, and help your child know who belongs to them.
   learningAreas: [personal, world]
   goals: [relationships, people-and-communities]
@@ -143,6 +143,7 @@
 
 - id: you-pick-the-top
   version: 2
+  withdrawn: true
   title: You pick the top
   emoji: 👕
   summary: Two tops ask nicely to be worn, and your child has the final say.

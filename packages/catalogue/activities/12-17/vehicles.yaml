@@ -21,7 +21,7 @@
     - Put it on carpet with a clear run ahead.
     - Let your child get hold of the edge, and growl like a lorry whenever it moves.
     - Go alongside on your knees, with a hand ready as the brake.
-    - At the wall, beep while you turn the lorry round for them.
+    - At the wall, beep while you turn the lorry round for them. Make a few more trips, with a rest after each.
   say: What a heavy load. Puuush! Here comes the lorry.
   easier: Pushing on their knees works just as well.
   harder: Slow the lorry with your braking hand, say "Stop", then "Go", and let them start it again.
@@ -234,7 +234,7 @@
     - Chug like a tractor and tow it a little way by one corner.
     - Give your child the corner and let them walk off with it, forwards or backwards.
     - When the passenger tumbles off, call out in a small voice and wait for the driver to notice.
-    - Let them reload and carry on to the sofa.
+    - Let them reload and carry on to the sofa. Pick a new stop for each trip after that.
   say: Chug, chug, chug. Wait for me! I fell off!
   easier: Bunch the towel round the toy like a nest, and tow only in a straight line.
   harder: Take two passengers round a table leg.

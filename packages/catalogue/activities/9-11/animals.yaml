@@ -71,6 +71,7 @@
 
 - id: slow-snail-quick-mouse
   version: 2
+  withdrawn: true
   title: Slow snail, quick mouse
   emoji: 🐌
   summary: Two finger creatures visit your baby's arm, each with a voice that gives it away.

@@ -105,6 +105,7 @@
 
 - id: muffle-the-singer
   version: 2
+  withdrawn: true
   title: Muffle the singer
   emoji: 🤭
   summary: A small hand on your mouth turns your song down, and taking it off turns it up.

@@ -1,5 +1,6 @@
 - id: you-pat-i-count
   version: 2
+  withdrawn: true
   title: You pat, I count
   emoji: 👋
   summary: Every pat of your baby's hand gets a number, and the numbers stop when they do.

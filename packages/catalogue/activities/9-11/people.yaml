@@ -90,7 +90,7 @@
     - Choose something big and a little odd, such as a plastic jelly mould or the basket of a salad spinner.
     - Set it down just in front of your baby. Sit to one side, where they must turn to see you.
     - Say nothing while they stare at it.
-    - The moment they glance at you, smile, nod and tell them it is fine to touch.
+    - The moment they glance at you, smile, nod and tell them it is fine to touch. If they grab it without looking, say their name softly and give your nod then.
     - Stay watching as they explore, so that each look back finds your face.
   say: That's new, isn't it? Yes, you can touch.
   easier: Keep a wary baby on your lap and pat the thing yourself first.

@@ -71,6 +71,7 @@
 
 - id: a-polite-little-cough
   version: 2
+  withdrawn: true
   title: A polite little cough
   emoji: 🤭
   summary: Trade pretend coughs and gasps with a baby who has just found out how to fake them.

@@ -143,6 +143,7 @@
 
 - id: puff-on-the-palm
   version: 2
+  withdrawn: true
   title: Puff on the palm
   emoji: 🌬️
   summary: Your baby holds out a hand or a foot, and you blow on whichever arrives.

@@ -71,6 +71,7 @@
 
 - id: start-the-buggy
   version: 2
+  withdrawn: true
   title: Start the buggy
   emoji: 🚦
   summary: The buggy is an old car that keeps stalling, and only your baby can get it going.
