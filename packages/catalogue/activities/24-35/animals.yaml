@@ -58,6 +58,7 @@
     - Have the lamb answer baa, and ask your child if the two voices are the same. A shake of the head will do. Sigh and travel on.
     - Oink at the second. At the third, give a joyful baa and let them tuck the lamb in.
     - Tell the tale back yourself, pointing to each barn, and let them join in with the noises.
+    - Lose the lamb again, and let a different barn be home each time.
   say: Knock, knock. Is this lamb's house? Moo! Oh dear, what do you think?
   easier: Have two barns, side by side, within reach of your laps.
   harder: Let them voice the barns while you bring round a calf, a foal or a piglet.
@@ -92,7 +93,7 @@
     - Rock a little, sigh, and call "Help, please!"
     - Wait for your child to push your shoulder. Roll away from them on to all fours, and say thank you.
     - Let them be the stuck beetle. Stay close, and come as soon as they call or hold out a hand.
-    - Roll them gently over by the hip and shoulder, and crawl off together.
+    - Roll them gently over by the hip and shoulder, and crawl off together. Take turns to tip over three or four more times.
   say: I've tried, and I'm still stuck. Help, please!
   easier: Use your hand as the beetle, palm up on your knee, for them to turn over.
   harder: Have the beetle try two ways of getting up alone before it calls.
@@ -128,9 +129,10 @@
     - When it is full, wrap the towel round below the shoulders. Tell them that this is a chrysalis.
     - Hum and wait. They decide when to push their way out.
     - Put a corner in each hand for wings, and hold out your palms as flowers to visit.
+    - Let the butterfly lay a new egg on the towel, and go round twice more.
   say: Something's changing in there. Who's coming out?
   easier: Do it with one finger and your closed hand, opening into two flapping hands.
-  harder: On the next go, ask what comes next at every stage.
+  harder: On the last go, ask what comes next at every stage.
   why: Acting each stage in order helps your child grasp that caterpillar and butterfly are the same animal.
   learningAreas: [world, arts]
   goals: [natural-world, imagining]
@@ -306,7 +308,7 @@
     - With your child on hands and knees, balance the cushion on their back.
     - Let them set off, and find out for themselves what hurrying does to a shell.
     - Now and then whisper that a bird is coming. They sink down and tuck in until it has gone.
-    - After a nibble at the leaf, the snail has to turn round and bring its house home.
+    - After a nibble at the leaf, the snail has to turn round and bring its house home. Move the lettuce for two or three more trips.
   say: Slow and smooth. Bird coming, tuck in! All clear.
   easier: Swap the two, as a flannel shell hardly ever slides.
   harder: Stretch out your leg as a garden wall to climb over.

@@ -22,6 +22,7 @@
     - Close it like a book, and have them rub all over, feeling the paint squidge inside.
     - Give them a corner to peel open.
     - Point to a blob and hunt for its twin together. Say what the whole thing looks like to you.
+    - Put it out of reach to dry, and make two or three more, with blobs in new places.
   say: There's a red blob here. Is there one over there as well?
   easier: Do the dripping, and save the squashing and opening for them.
   harder: Before folding, ask them to point to where a blob will land.

@@ -21,7 +21,7 @@
     - Let your child place the ball close in front and hold it until it is still.
     - Stand behind the goal and ask them to point their tummy at you.
     - Call for a big leg swing, and keep it going until the ball crosses the line.
-    - Copy whatever they do to celebrate, then take a shot yourself.
+    - Copy whatever they do to celebrate, then take a shot yourself. Carry on by turns, from a little further back after each goal.
   say: Look at the goal. Swing your leg. It's in!
   easier: Make the goal twice as wide, and let them hold your arm as they kick.
   harder: Put the ball off to one side, so that they must walk round it to aim.
@@ -57,7 +57,7 @@
     - Place the ball in this basket and say hug.
     - Ask if they are ready, wait for a nod, and drop it from just above their arms.
     - Help their arms to close at first. Only when the hug comes in time, lob it from a hand's length away.
-    - Make your own basket for their return, however it arrives.
+    - Make your own basket for their return, however it arrives. Keep going for ten or so catches each.
   say: Basket ready? Here it comes. Hug!
   easier: Sit them down, so that their lap catches whatever their arms miss.
   harder: Shuffle back one knee's length after every good catch.
@@ -301,7 +301,7 @@
   keywords: [ball control, feet, light touch]
   materials: [A soft ball about the size of an orange]
   steps:
-    - Sit your child on a low chair, and set the ball still on the floor by their toes.
+    - Sit your child on a toddler chair, or on your thigh as you sit on the floor, so that their feet reach the ground. Set the ball still by their toes.
     - Lift their foot on to it, and say that the brake is on.
     - Make engine noises and nudge the ball with one finger. It cannot get away!
     - Call "brake off". When their foot lifts, drive the ball round in a ring and park it by their toes again.

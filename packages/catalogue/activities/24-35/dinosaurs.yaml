@@ -162,6 +162,7 @@
     - Tell your child that stegosaurus has lost its plates, and spread all five on the floor.
     - Hold up the biggest and a small one, and ask for the big one. Help them to wedge it in the crack, in the middle of the back.
     - Offer two at a time for them to pick the bigger, and tap where it goes, working outwards. Trace the tops, going up and down again.
+    - Make the dinosaur sneeze all its plates off, and let your child mend it with less help.
   say: Which is bigger? Lay one on top of the other and see.
   easier: Let any plate go anywhere, and name it big or little as it goes in.
   harder: Ask them to lay all five out in order before standing any up.

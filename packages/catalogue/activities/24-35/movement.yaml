@@ -91,7 +91,7 @@
     - Announce the great tightrope walker in a hushed voice.
     - Crouch at the far end, so that they have your face to look at, and spread your arms for them to copy.
     - If a foot slips off, they just put it back and carry on.
-    - After the bow, fold the towel narrower if they would like.
+    - After the bow, change ends for the walk back. Cross five or six times, folding the towel narrower if they would like.
   say: Arms wide. One foot, then the other. What a steady walker!
   easier: Lay the strip beside a wall that they can touch.
   harder: Put the socks in the middle to be picked up on the way.
@@ -270,7 +270,7 @@
     - Look at the landing place together and ask if it is clear.
     - Show a jump that ends with bent knees and arms in front.
     - Stand close with your hands ready, and let them choose when to go. One foot first is fine.
-    - Listen to each landing, and try for a quieter one.
+    - Listen to each landing, and try for a quieter one. Walk round and step up again for as many jumps as they want.
   say: Look first. Bend, jump, squash! I hardly heard that.
   easier: Jump off a line on the flat ground.
   harder: Land and hold still for a count of three.
@@ -426,6 +426,7 @@
 
 - id: stamp-on-my-shadow
   version: 2
+  withdrawn: true
   title: Stamp on my shadow
   emoji: 👣
   summary: On a sunny day, chase a shadow that dodges, shrinks and hides in the shade.
@@ -551,8 +552,8 @@
   materials: [Your hat]
   steps:
     - Find an open, sunny space away from traffic. Stand with the sun behind you, and wave at your long shadows.
-    - Drop your hat a few steps ahead. Raise an arm and shuffle until your shadow hand pats it.
-    - Let your child try. Steer them gently by the shoulders until their shadow gets there too.
+    - Drop your hat just beyond where your shadow ends, and go back to your place. Raise an arm and shuffle until your shadow hand pats it.
+    - Let your child try. Their shadow is shorter, so steer them gently forwards by the shoulders until their shadow gets there too.
     - Move the hat further off or to one side, and wait while they step and stretch to reach it.
     - Let them place the hat for you. Finish by walking up to it, to see how far away it really was.
   say: You're right back here, and your shadow can pat my hat!

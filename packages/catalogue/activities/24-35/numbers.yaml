@@ -127,6 +127,7 @@
     - Hold out the biggest and smallest spoons, and ask which the little toy needs. The big toy gets the other.
     - Hold the leftover spoon between the other two, and give it its name, middle-sized.
     - Bring on the bowls one at a time, and have each toy say whether theirs will do.
+    - Let your child feed all three, then muddle the things up and lay the table again.
   say: Not the biggest and not the smallest. It's the middle-sized one.
   easier: Send the middle toy off for a nap, and match only big and small.
   harder: Seat the toys out of order, so that their places give no clue.
@@ -233,7 +234,7 @@
     - Chant the row from the start while your child points, with a high voice for one and a low voice for the other.
     - Run straight on into the empty space, and stop.
     - Hold out a spoon and a sock for them to choose from. For the first few goes, whisper the word as well.
-    - Chant from the beginning after every addition, so that their own ears tell them if it is right.
+    - Chant from the beginning after every addition, so that their own ears tell them if it is right. When the things run out, build a new row that starts with a sock.
   say: Spoon, sock, spoon, sock, spoon...?
   easier: Build a second row directly under yours, matching piece by piece.
   harder: Clear it away and ask for the same sort of pattern using only spoons, one up and one down.

@@ -142,6 +142,7 @@
 
 - id: what-goes-with-it
   version: 2
+  withdrawn: true
   title: What goes with it?
   emoji: 👞
   summary: These partners look nothing alike, but each is not much use without the other.
@@ -234,7 +235,7 @@
     - Cover them, then grip one through the towel and lift both away.
     - Name the row again, with a hum where the gap is.
     - Give your child a long moment, and then offer two names to pick from.
-    - Let them shake the towel to find out, and take their own turn as the magician.
+    - Let them shake the towel to find out, and take their own turn as the magician. Play four or five rounds, changing the toys.
   say: Duck, hmm, bus. Who was in the middle?
   easier: Play with two toys, and accept a noise or an action for the missing one.
   harder: Use all five, and close up the gap before they look.

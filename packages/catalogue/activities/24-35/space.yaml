@@ -21,7 +21,7 @@
     - Count down from three. Your child lifts the rocket high and flies it over.
     - Listen to the landing. If it clangs, have teddy say oof and ask for a softer one.
     - Let teddy climb out for a few slow bounces and a wave to you.
-    - Call the rocket home to your lap, and cheer teddy and his pilot in.
+    - Call the rocket home to your lap, and cheer teddy and his pilot in. Move the moon for three or four more flights.
   say: Three, two, one, lift-off! Now slowly, slowly down.
   easier: Hold the moon out close, so that the whole flight can be done sitting.
   harder: Move the moon to a chair seat or under the table for a trickier approach.
@@ -55,8 +55,8 @@
     - About 45 minutes after a clear sunset, carry your child outside. Stand back from the road, with any street lamp behind you.
     - Talk about which side of the sky is still light and which is dark.
     - Turn slowly on the spot, searching. Give them the chance to see it before you.
-    - Say the old rhyme that begins "Star light, star bright, first star I see tonight".
-    - Say it again, pausing before the last word in case they want to join in. Then look for a second star.
+    - Say the old rhyme, "Star light, star bright, first star I see tonight. I wish I may, I wish I might, have the wish I wish tonight."
+    - Say the first half again, pausing before the last word in case they want to join in. Then look for a second star.
   say: Star light, star bright, first star I see to...
   easier: Go out a little later, when there is one ready to point at.
   harder: Add a wish each, and remember them at breakfast.

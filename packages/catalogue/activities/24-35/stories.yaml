@@ -58,6 +58,7 @@
     - Squeak "Wait for my big brother" on their behalf, and let them by. Any squeak from them will do.
     - Send them round to cross as the middle goat, and show them a heavier walk.
     - When the biggest goat stamps across and shouts "Go away", topple over with a splash.
+    - Once the goats have munched their grass, tell it again to get them home.
   say: Trip, trap, trip, trap. Who's that on my bridge?
   easier: Cross hand in hand as goats, with the troll left to the imagination.
   harder: Hand over the troll's part and see how much of it they have picked up.
