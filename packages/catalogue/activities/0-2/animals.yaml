@@ -21,7 +21,7 @@
     - When they notice it, unfold one finger at a time into a wide star.
     - Ripple the five arms, then curl them up again.
     - Open once more, float down and settle the starfish on their tummy.
-    - Leave it there for a breath, so that they feel the thing that they were watching.
+    - Leave it there for a breath, so that they feel the thing that they were watching. Then float up and play again, three or four times.
   say: Starfish opens. Starfish shuts. Starfish lands on you.
   easier: Open and close in one place, with no landing.
   harder: Land on their palm and wait for their own fingers to spread.

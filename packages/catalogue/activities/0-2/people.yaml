@@ -161,6 +161,7 @@
     - Wait for one whole breath. Feel for any small change in their body.
     - Roll them a little to one side, slide a hand behind the head and scoop them up slowly.
     - After a cuddle, warn them about going down too. Lower the bottom first and the head last.
+    - If they are content, rest a moment and do it all twice more, with the same words.
   say: I'm going to pick you up. Ready? Up we come.
   easier: Use only the touch and the pause when you are too tired for words.
   harder: After a few weeks, hold your hands out without touching and look for an eager wriggle.

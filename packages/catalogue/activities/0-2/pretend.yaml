@@ -1,5 +1,6 @@
 - id: spoon-visitor
   version: 2
+  withdrawn: true
   title: Spoon visitor
   emoji: 🥄
   summary: A wooden spoon with a face comes to call, turns its back and turns round again.

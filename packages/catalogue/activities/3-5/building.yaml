@@ -36,6 +36,7 @@
 
 - id: tall-taller-tallest
   version: 2
+  withdrawn: true
   title: Tall, taller, tallest
   emoji: 🗼
   summary: Build upwards in front of your baby, so that their gaze climbs with the tower.

@@ -21,7 +21,7 @@
     - Throw away the peel and herb, and check that the cups are quite empty. Sit down with your baby and take a loud, happy sniff of the first.
     - Hold it a hand's length below their nose for two or three breaths.
     - Look for flaring nostrils, a working mouth or a turn away, and say what you see.
-    - Give them some plain air before the second cup.
+    - Give them some plain air before the second cup, then offer each once more.
   say: Sniff, sniff. That's orange. Your nose is thinking about it.
   easier: Offer just one smell, on a day when you are using it anyway.
   harder: Bring back the first cup and see whether they lean in this time.

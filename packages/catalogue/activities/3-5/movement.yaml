@@ -128,6 +128,7 @@
     - When they have a fistful, take up the slack until you can just feel them.
     - Each time they pull, give way a little with a small groan.
     - Let go and declare them the winner. They will probably chew the prize.
+    - When they drop it, offer a rematch to the other hand.
   say: Pull! Oh, you're so strong. It's yours.
   easier: Leave out the tugging, and just hold your end while they hold theirs.
   harder: Offer the middle of the roll crossways, to invite both hands.

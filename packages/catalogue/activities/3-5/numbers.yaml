@@ -72,6 +72,7 @@
 
 - id: pop-go-the-poppers
   version: 2
+  withdrawn: true
   title: Pop go the poppers
   emoji: 🔢
   summary: Count the snaps on a sleepsuit in threes, and make your baby wait for each last pop.

@@ -339,6 +339,7 @@
     - Look left and right, then whisper the best bit, a hand's length from their ear.
     - Draw back to see their face. Many babies go quite still.
     - Speak normally for a sentence, then take a second whisper to the other ear.
+    - Share three or four more scraps in the same way, for as long as they keep listening.
   say: We're having noodles tonight. And guess what? You are my favourite.
   easier: Whisper from the front, so that they can watch your lips.
   harder: Turn your own ear to them and wait to be told something.

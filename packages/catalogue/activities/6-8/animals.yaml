@@ -107,6 +107,7 @@
 
 - id: lion-voice-mouse-voice
   version: 2
+  withdrawn: true
   title: Lion voice, mouse voice
   emoji: 🦁
   summary: Give your baby's growls and squeaks an animal each, and answer in kind.

@@ -57,7 +57,7 @@
     - Click your tongue and lift your heels in a small, even walk.
     - Say the rhyme on that beat, or any riding rhyme from your own family.
     - At the end, call whoa and draw them in against your chest.
-    - Sit them up again and keep the pony still until they jig.
+    - Sit them up again and ride twice more, with a rest in the cuddle each time.
   say: Ride a cock horse to Banbury Cross. Clip, clop, clip, clop. Whoa!
   easier: Hold them against you and let the pony amble from side to side.
   harder: Take one verse at a walk and the next at a light trot.
@@ -108,6 +108,7 @@
 
 - id: the-star-that-waits
   version: 2
+  withdrawn: true
   title: The star that waits
   emoji: ⭐
   summary: Sing Twinkle, twinkle and leave a hole where the last word should be.

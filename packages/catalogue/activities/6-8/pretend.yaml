@@ -35,6 +35,7 @@
 
 - id: snoring-bear
   version: 2
+  withdrawn: true
   title: Snoring bear
   emoji: 🐻
   summary: You pretend to snooze, and one touch from your baby wakes you up.

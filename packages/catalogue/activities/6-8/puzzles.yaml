@@ -105,6 +105,7 @@
 
 - id: whisk-rescue
   version: 2
+  withdrawn: true
   title: Whisk rescue
   emoji: 🧩
   summary: A cloth is caught in a whisk, with just a tail sticking out to pull.

@@ -107,6 +107,7 @@
 
 - id: hat-cup-spoon
   version: 2
+  withdrawn: true
   title: Hat, cup, spoon
   emoji: 🧢
   summary: Give three everyday things a very short story each, just as your baby picks them up.

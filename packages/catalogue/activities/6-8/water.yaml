@@ -162,7 +162,7 @@
   materials: [A shallow plastic tub, A towel]
   steps:
     - Stand the tub on the towel in the shade, with a finger's depth of barely warm water in it.
-    - Sit on the floor with your baby on your thigh, and an arm round their chest. Let their bare feet hang over the tub.
+    - Sit on the floor with one knee raised, your baby on that thigh and an arm round their chest. Let their bare feet hang over the tub.
     - Lower your leg until their toes touch, and say "In". Raise it a little and say "Out".
     - Stay there, with the water just under their toes, and wait for them to stretch a foot down.
     - Say the word for whichever they do, dipping or lifting. Dry their feet when they stop reaching.
