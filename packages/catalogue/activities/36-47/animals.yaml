@@ -92,8 +92,8 @@
   steps:
     - Scatter all ten over a small patch of grass while your child hides their eyes.
     - Be a hungry chick, and have them fly out and bring you one caterpillar at a time.
-    - Lay the catches in a row, in the order that they come.
-    - Look along it together. Which colour was eaten first, and which is still out there?
+    - Lay the catches in a row, in the order that they come. Pause when you have six.
+    - Count the bright ones and the green ones in the row. Which colour was eaten first, and which is still out there?
     - Ask them to point to the colour that hides best, then search until all ten are back. Let them scatter a batch for you.
   say: Cheep, more please! Why are the green ones so hard to find?
   easier: Use longer pieces, in a patch that they can reach from sitting.
@@ -358,6 +358,7 @@
 
 - id: day-shift-night-shift
   version: 2
+  withdrawn: true
   title: Day shift, night shift
   emoji: 🦊
   summary: One of you wakes when the light is on, and the other only when it is off.

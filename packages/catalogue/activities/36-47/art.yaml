@@ -585,7 +585,7 @@
   keywords: [misted window, breath, drawing]
   materials: [A dry cloth]
   steps:
-    - Choose a shut window or glazed door that feels cold, and that your child can reach from the floor. Wipe it dry.
+    - Choose a shut window or glazed door that feels cold, and that your child can reach from the floor. Wipe it dry. On double glazing the mist goes fast, so keep drawings small.
     - Open your mouth wide and huff a patch of mist. Have your child draw a quick circle or zigzag in it.
     - Watch without touching until the mist shrinks and the picture has gone.
     - Huff on the same place together. Faint lines show where the finger went.

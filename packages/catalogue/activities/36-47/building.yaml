@@ -21,10 +21,10 @@
     - Ask your child to make the bottom row three long and see what else will fit on top.
     - Let them find out how near the cups must be to share a load. Nudge the bottom row closer if it keeps falling.
     - Count each row of the finished pyramid from the floor up.
-    - Take it down without a crash, by sliding each cup over the one below.
+    - Take it down without a crash, by sliding each cup over the one below. Build it again, then try with all ten cups.
   say: Three, then two. How many will go on the next row?
   easier: Build against a wall, with the bottom row set out for them.
-  harder: Start with four, and ask beforehand how many rows there will be.
+  harder: Before they start on ten cups, ask how many should go on the bottom row.
   why: Placing a light cup without nudging the rest takes fine control of fingers, sleeves and breath.
   learningAreas: [physical, maths]
   goals: [fine-motor, patterns]
@@ -411,7 +411,7 @@
     - Let them test the other doors and choose the coldest gap.
     - Knot one trouser leg at the ankle and tuck the other leg inside it. Hold the top open while they stuff it with clothes.
     - Knot the top too. Have them lay the snake along the gap and feel again at each end.
-    - If cold still gets in, wait while they squash the lumps along, or untie it for more stuffing.
+    - If cold still gets in, wait while they squash the lumps along, or untie it for more stuffing. If the snake is too short, roll up a T-shirt as its tail.
   say: I can feel winter sneaking in. Where does our snake need to be fatter?
   easier: Roll the T-shirts up and push them straight against the gap.
   harder: Try the snake at another door, and change it to fit.

@@ -194,7 +194,7 @@
   steps:
     - Hide a vegetable behind each toy. Tell how a traveller asked for food, and every villager said they had none.
     - Give your child the pan and the stone, and have them stir and boast about stone soup.
-    - Bring a curious toy over. Have the traveller taste, and whisper a line to copy, such as "It just needs a carrot."
+    - Bring a curious toy over. Your child, as the traveller, pretends to taste. Whisper a line for them to say aloud, such as "It just needs a carrot."
     - The toy fetches its vegetable. Let your child work the trick on the other two.
     - Serve everybody, then ask whether the stone was really magic.
   say: It's good, but do you know what would make it even better?
