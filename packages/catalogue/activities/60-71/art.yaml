@@ -21,7 +21,7 @@
     - Let your eyes creep round the other person's face like an ant, and move the pencil at the same speed.
     - Keep going into the eyes, nose and hair, without lifting the point.
     - Uncover both at once, and laugh at your own first.
-    - Find one line in each that really does look like the person.
+    - Find one line in each that really does look like the person. Take fresh paper and go again, each pulling a face for the other to draw.
   say: My ant's going round your ear. I never noticed that curl before.
   easier: Allow three peeks.
   harder: Draw the same face again with looking allowed, and see what they remember to put in.

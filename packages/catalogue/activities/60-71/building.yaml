@@ -1,5 +1,6 @@
 - id: the-one-sheet-bridge
   version: 2
+  withdrawn: true
   title: The one-sheet bridge
   emoji: 🌉
   summary: With no props and no tape, make a piece of paper carry a load across a gap.

@@ -52,7 +52,7 @@
   keywords: [trackways, footprints, stride]
   materials: [A large bottle of water]
   steps:
-    - Pour a small puddle on rough, dry paving. Your child wets their soles and plods away from it as a dinosaur.
+    - Pour a small puddle on rough, dry paving. Your child wets their soles and plods away from it as a dinosaur. Keep each track to five or six steps, as the prints soon run out.
     - They wet them again and run like a hungry velociraptor, alongside the first track.
     - Compare the gaps between prints, and tell them that this is how scientists judge a dinosaur's speed.
     - Have them make a new track, with a hop, a stop or a turn in it, while you watch from close by.
@@ -247,6 +247,7 @@
 
 - id: how-could-we-know
   version: 2
+  withdrawn: true
   title: How could we know?
   emoji: 🤔
   summary: A boastful professor makes claims about dinosaurs, and your child demands the proof.

@@ -1,5 +1,6 @@
 - id: browning-apple-test
   version: 2
+  withdrawn: true
   title: Browning apple test
   emoji: 🍎
   summary: Why does lunchbox apple go brown, and can your child stop it? The answer takes half an hour to show.
@@ -55,7 +56,7 @@
     - Flour the table, roll the dough thin, and have your child cut circles with the cup.
     - Put a small spoonful of filling on each, and fold it into a half moon.
     - Pinch all along the edge, then inspect each other's for gaps.
-    - As you work, say that these are like Polish pierogi, and that Chinese jiaozi and Nepali momos are their cousins.
+    - As you work, say that these are like Polish pierogi, and that Chinese jiaozi and Nepali momos are their cousins. Ask your child what your family or friends eat that is wrapped up, and how it is different.
     - You boil them for about five minutes, then cool them and cut them open. Eat them, and talk about which edges held.
   say: Any little doors where the filling could get out?
   easier: Seal the edge by pressing with the fork.
