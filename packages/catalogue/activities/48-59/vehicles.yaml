@@ -143,7 +143,7 @@
   safety: Stay on your knees, and gather the pencils before anyone stands up.
 
 - id: slowest-driver-wins
-  version: 1
+  version: 2
   title: Slowest driver wins
   emoji: 🐌
   summary: A car race where you must never stop and you want to come last.
