@@ -211,6 +211,7 @@
 
 - id: the-heavy-bag
   version: 2
+  withdrawn: true
   title: The heavy bag
   emoji: 🛍️
   summary: Add one book at a time and feel the bag get harder to lift.

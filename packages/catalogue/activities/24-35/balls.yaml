@@ -51,7 +51,7 @@
   seasons: []
   interestTags: [balls]
   keywords: [catching, hugging, ready]
-  materials: [A big soft ball or small cushion]
+  materials: [A small cushion or a big cloth ball with no bare foam]
   steps:
     - Kneel in front of your child and help them hold out both arms, elbows tucked in.
     - Place the ball in this basket and say hug.

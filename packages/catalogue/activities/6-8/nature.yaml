@@ -214,6 +214,7 @@
 
 - id: down-among-the-daisies
   version: 2
+  withdrawn: true
   title: Down among the daisies
   emoji: 🌼
   summary: From a blanket on a daisy lawn, your baby searches all the green for the one flower that is nodding.
