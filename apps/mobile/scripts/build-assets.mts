@@ -1,8 +1,9 @@
-// Writes what the app bundles but git doesn't keep: the catalogue, the pictures and the icons.
+// Writes what the app bundles but git doesn't keep: the catalogue, its index, pictures and icons.
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buildCatalogue, picturesFor } from '@planner/catalogue';
 import sharp from 'sharp';
+import { indexOf } from '../src/features/activities/searchIndex';
 
 const app = join(import.meta.dirname, '..');
 const output = (name: string) => join(app, 'assets/generated', name);
@@ -30,6 +31,7 @@ const mark = sharp(markFile, { density: 620 }).resize(1024);
 
 await Promise.all([
   writeFile(output('activities.catalogue'), asciiJson(catalogue)),
+  writeFile(output('search-index.catalogue'), asciiJson(indexOf(catalogue.activities))),
   writeFile(output('pictures.json'), JSON.stringify(pictures)),
   mark.clone().toFile(output('mark.png')),
   mark.clone().flatten({ background: '#FFF3DC' }).toFile(output('icon.png')),

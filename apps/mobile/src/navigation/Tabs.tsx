@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useAccountUpkeep } from '@/features/account/useAccountUpkeep';
 import { useEntitlementUpkeep } from '@/features/billing/useEntitlement';
@@ -13,7 +14,7 @@ import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
 // Phones do this by default. Without it a browser goes on painting the tabs that lie underneath.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -5,7 +5,6 @@ import { RowCard } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/components/useLocalTime';
 import { useMirror } from '@/data/mirror';
-import { usePreparedSearch } from '@/features/activities/useBrowseResults';
 import { useLibrary } from '@/features/activities/useLibrary';
 import { SubscriptionRow } from '@/features/billing/SubscriptionRow';
 import { ChildChips } from '@/features/children/ChildChips';
@@ -20,14 +19,10 @@ import { NewRecap } from '@/features/recaps/NewRecap';
 import { ReminderRow } from '@/features/reminders/ReminderRow';
 import { ShareLinksRow } from '@/features/sharing/ShareLinksRow';
 
-// Indexing at once would take a turn between each step of the Dashboard's own queries.
-const SETTLED_MS = 1500;
-
 export function DashboardScreen() {
   const navigation = useNavigation();
   const library = useLibrary();
   const today = useToday();
-  usePreparedSearch(library, SETTLED_MS);
 
   useEffect(() => {
     if (useMirror.getState().children.length === 0 && navigation.isFocused())

@@ -15,7 +15,7 @@ export const keychain = new Map<string, string>();
 export const clipboard = { text: '' };
 
 const sha256 = (data: string | Uint8Array) => createHash('sha256').update(data).digest();
-const CATALOGUE = join(__dirname, '../../assets/generated/activities.catalogue');
+const readAsset = (name: string) => readFileSync(join(__dirname, '../../assets/generated', name));
 
 const network = Object.assign(new (globalThis.expo as any).NativeModule(), {
   getNetworkStateAsync: async () => connection,
@@ -25,7 +25,7 @@ const MODULES: Record<string, object> = {
   ...mediaModules,
   ExpoSQLite,
   ExpoNetwork: network,
-  ExpoAsset: { downloadAsync: async () => leaveInCache('asset', readFileSync(CATALOGUE)) },
+  ExpoAsset: { downloadAsync: async (name: string) => leaveInCache(name, readAsset(name)) },
   ExpoClipboard: { setStringAsync: async (text: string) => Boolean((clipboard.text = text)) },
   ExpoCrypto: {
     randomUUID,
@@ -50,7 +50,8 @@ const core = jest.requireMock<any>('expo-modules-core');
 const presetModule = core.requireNativeModule;
 core.requireNativeModule = (name: string) => MODULES[name] ?? presetModule(name);
 
-jest.mock('../../assets/generated/activities.catalogue', () => 1);
+jest.mock('../../assets/generated/activities.catalogue', () => 'activities.catalogue');
+jest.mock('../../assets/generated/search-index.catalogue', () => 'search-index.catalogue');
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<any>('react-native-safe-area-context/jest/mock').default,

@@ -3,6 +3,7 @@ import { activity } from '@planner/shared/test';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { searchActivities } from './search';
+import { indexOf, loadSavedIndex } from './searchIndex';
 
 const catalogue = [
   activity('Cardboard castle'),
@@ -37,6 +38,20 @@ test.each([
   ['constructor', []],
   ['(*', []],
 ])('%j finds %j', (query, ids) => expect(search(query)).toEqual(ids));
+
+test('a saved index is used in place of building one, and finds the same', async () => {
+  const saved = JSON.stringify(indexOf(catalogue));
+  const nothingToBuildFrom = [];
+  await loadSavedIndex(nothingToBuildFrom, async () => saved);
+  for (const query of ['socks', 'cafe cooki', 'cars', 'car', 'cardbaord castel'])
+    expect(searchActivities([nothingToBuildFrom], query)).toEqual(search(query));
+});
+
+test('search still works when the saved index can’t be read', async () => {
+  const activities = [...catalogue];
+  await expect(loadSavedIndex(activities, () => Promise.reject(new Error()))).rejects.toThrow();
+  expect(searchActivities([activities], 'watre')).toEqual(['Water wheel']);
+});
 
 test('one wrong, missing, extra or swapped letter still finds a word', () => {
   const slips = (word: string, at: number, letter: string) => [

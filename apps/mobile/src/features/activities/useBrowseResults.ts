@@ -1,22 +1,20 @@
 import { playAge } from '@planner/shared';
 import { useEffect, useMemo } from 'react';
 import { useToday } from '@/components/useLocalTime';
+import { readBundledText } from '@/device/bundledText';
+import savedIndex from '../../../assets/generated/search-index.catalogue';
 import { useIsEntitled } from '../billing/useEntitlement';
 import { useActiveChild } from '../children/useChildren';
 import { browseActivities, type BrowseResults } from './browse';
 import { useFavouriteIds } from './favourites';
 import type { Filters } from './filters';
 import type { Library } from './library';
-import { prepareSearch } from './search';
+import { indexOf, loadSavedIndex } from './searchIndex';
 
-/** Indexes the library in the background, so that the first search waits for nothing. */
-export function usePreparedSearch(library: Library | null, afterMs = 0): void {
-  useEffect(() => {
-    if (!library) return;
-    const prepare = () => [library.catalogue.activities, library.own].forEach(prepareSearch);
-    const timer = setTimeout(prepare, afterMs);
-    return () => clearTimeout(timer);
-  }, [library, afterMs]);
+/** Readies both indexes while the carer looks at the list, so that a search waits for neither. */
+async function prepareSearch({ catalogue, own }: Library): Promise<void> {
+  await loadSavedIndex(catalogue.activities, () => readBundledText(savedIndex));
+  indexOf(own);
 }
 
 export function useBrowseResults(library: Library, query: string, filters: Filters): BrowseResults {
@@ -25,7 +23,7 @@ export function useBrowseResults(library: Library, query: string, filters: Filte
   const favouriteIds = useFavouriteIds();
   const entitled = useIsEntitled();
 
-  usePreparedSearch(library);
+  useEffect(() => void prepareSearch(library).catch(console.warn), [library]);
 
   return useMemo(
     () =>
