@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
-import { shownIdeas, startWithAva, tap, test } from './carer';
+import { activities, cardTitles, fill, shownIdeas, startWithAva, tap, test } from './carer';
+import { choose, openTab, text } from './family';
 
 test.use({ serviceWorkers: 'allow' });
 
-test('the web app can be installed, and opens and gives ideas with no network', async ({
+test('the web app can be installed, and has ideas and the whole catalogue with no network', async ({
   page,
   context,
   server,
@@ -23,7 +24,17 @@ test('the web app can be installed, and opens and gives ideas with no network', 
   await browser.send('Network.clearBrowserCache');
   await context.setOffline(true);
   await page.goto(`${server.url}/settings`);
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await tap(page, 'For Ava today');
   expect((await shownIdeas(page)).length).toBeGreaterThanOrEqual(3);
+
+  await tap(page, 'Back');
+  await openTab(page, 'Browse');
+  await tap(page, 'Filters');
+  await choose(page, 'Age', 'Any age');
+  await tap(page, /^Show/);
+  await expect(text(page, `${activities.length.toLocaleString('en-GB')} activities`)).toBeVisible();
+  const { title } = activities.at(-1);
+  await fill(page, 'Search activities', title);
+  await expect(cardTitles(page).first()).toHaveText(title);
 });
