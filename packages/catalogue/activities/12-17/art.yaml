@@ -51,7 +51,7 @@
   seasons: []
   interestTags: [art, balls]
   keywords: [paint, shaking, clean hands]
-  materials: [A deep clip-lid plastic box with room for the ball to roll, Paper cut to fit, Washable paint in two colours, A washable ball at least as big as a tennis ball]
+  materials: [A deep clip-lid plastic box with room for the ball to roll, Paper cut to fit, Washable paint in two colours, A plastic ball at least as big as a tennis ball]
   steps:
     - Show your child the blank paper, and lay it in the box.
     - Add one blob of paint and the ball yourself, and clip the lid shut.

@@ -303,7 +303,7 @@
   seasons: [autumn]
   interestTags: [food, balls]
   keywords: [harvest, butternut squash, rolling]
-  materials: [A small washed butternut squash with one fat end and no stalk, A large ball]
+  materials: [A small washed butternut squash with one fat end and no stalk, A large plastic ball]
   steps:
     - Sit on a clear floor and feel the squash together. Say that it grew all summer, and find its fat end and its thin end.
     - Move a few steps away and ask your child to roll you the ball. It comes straight over.

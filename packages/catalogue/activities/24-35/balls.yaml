@@ -15,7 +15,7 @@
   seasons: []
   interestTags: [balls, movement]
   keywords: [football, shooting, aiming]
-  materials: [A large light ball]
+  materials: [A large light plastic ball]
   steps:
     - Drop two jumpers on the grass, three big strides apart.
     - Let your child place the ball close in front and hold it until it is still.
@@ -121,7 +121,7 @@
   seasons: []
   interestTags: [balls, animals]
   keywords: [all fours, nudging, steering]
-  materials: [A big soft ball, Two cushions]
+  materials: [A big cloth or plastic ball, Two cushions]
   steps:
     - Get on all fours and explain that seals need their flippers for walking.
     - Nudge the ball towards your child with your forehead.
@@ -228,7 +228,7 @@
   seasons: []
   interestTags: [balls, movement]
   keywords: [slope, uphill, predicting]
-  materials: [A large ball]
+  materials: [A large plastic ball]
   steps:
     - Stand at the foot of a gentle bank with short grass, and ask your child to roll the ball to the top.
     - Watch it slow down, stop and turn round.
@@ -264,7 +264,7 @@
   seasons: []
   interestTags: [balls]
   keywords: [timing, waiting, trapping]
-  materials: [A ball about the size of an orange, A wide light plastic bowl, A smaller plastic tub]
+  materials: [A cloth or plastic ball about the size of an orange, A wide light plastic bowl, A smaller plastic tub]
   steps:
     - Have your child kneel on carpet, holding the bowl upside down like a cat about to pounce.
     - Tell them that the ball is a mouse, and let them cover it once while it sits still.
@@ -299,7 +299,7 @@
   seasons: []
   interestTags: [balls, movement]
   keywords: [ball control, feet, light touch]
-  materials: [A soft ball about the size of an orange]
+  materials: [A cloth or plastic ball about the size of an orange]
   steps:
     - Sit your child on a toddler chair, or on your thigh as you sit on the floor, so that their feet reach the ground. Set the ball still by their toes.
     - Lift their foot on to it, and say that the brake is on.
@@ -335,7 +335,7 @@
   seasons: [autumn]
   interestTags: [balls, nature]
   keywords: [kicking, autumn leaves, searching]
-  materials: [A large ball]
+  materials: [A large plastic ball]
   steps:
     - Scuff big, freshly fallen leaves into three heaps with the sides of your feet.
     - While your child looks at the sky, bury the ball in one.

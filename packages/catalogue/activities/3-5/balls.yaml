@@ -86,7 +86,7 @@
   seasons: []
   interestTags: [balls, puzzles]
   keywords: [tracking, predicting, tummy time]
-  materials: [A ball bigger than an orange, A shoebox]
+  materials: [A cloth or plastic ball bigger than an orange, A shoebox]
   steps:
     - Settle your baby on their tummy and sit an arm's length in front of them.
     - Roll the ball slowly from one of your hands to the other, across their view, a few times.
